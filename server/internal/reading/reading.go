@@ -1,0 +1,64 @@
+// Package reading stores a home's metered energy, merges its sources and derives the priced totals.
+package reading
+
+import (
+	"time"
+
+	"voltine/server/internal/calendar"
+	"voltine/server/internal/energy"
+)
+
+// Source is the origin of a measurement.
+type Source string
+
+// The sources, in order of precedence.
+const (
+	SourceLink   Source = "link"
+	SourceImport Source = "import"
+	SourceLive   Source = "live"
+)
+
+// Direction is the flow of energy that a measurement describes.
+type Direction string
+
+// The directions: drawn from the grid, sent to the grid, and produced by the home's solar panels.
+const (
+	DirectionImport     Direction = "import"
+	DirectionExport     Direction = "export"
+	DirectionProduction Direction = "production"
+)
+
+// MaxHourlyEnergy bounds a plausible measurement. The largest household supply is 36 kVA.
+const MaxHourlyEnergy = 100 * energy.KilowattHour
+
+// Interval is the energy measured during [Start, Start+Duration).
+type Interval struct {
+	Start    time.Time
+	Duration time.Duration
+	Energy   energy.MilliwattHours
+}
+
+// IsValid reports whether the interval starts on a whole minute, lasts 1 to 60 whole minutes and
+// holds between 0 and MaxHourlyEnergy per hour.
+func (i Interval) IsValid() bool {
+	return i.Start.Unix()%60 == 0 && i.Start.Nanosecond() == 0 &&
+		i.Duration%time.Minute == 0 && 0 < i.Duration && i.Duration <= time.Hour &&
+		0 <= i.Energy && i.Energy <= MaxHourlyEnergy.Prorate(int64(i.Duration), int64(time.Hour))
+}
+
+// DailyTotal is the energy that the meter reports for one whole local day.
+type DailyTotal struct {
+	Date   calendar.Date
+	Energy energy.MilliwattHours
+}
+
+// IsValid reports whether the total is between 0 and 24 times MaxHourlyEnergy.
+func (t DailyTotal) IsValid() bool { return 0 <= t.Energy && t.Energy <= 24*MaxHourlyEnergy }
+
+// Batch is a set of measurements of one source and direction, in any order.
+type Batch struct {
+	Source      Source
+	Direction   Direction
+	Intervals   []Interval
+	DailyTotals []DailyTotal
+}
