@@ -31,6 +31,9 @@ const (
 // MaxHourlyEnergy bounds a plausible measurement. The largest household supply is 36 kVA.
 const MaxHourlyEnergy = 100 * energy.KilowattHour
 
+// AllDates contains the date of every valid measurement.
+var AllDates = calendar.Range{From: calendar.NewDate(2000, time.January, 1), To: calendar.NewDate(2100, time.January, 1)}
+
 // Interval is the energy measured during [Start, Start+Duration).
 type Interval struct {
 	Start    time.Time
@@ -38,10 +41,11 @@ type Interval struct {
 	Energy   energy.MilliwattHours
 }
 
-// IsValid reports whether the interval starts on a whole minute, lasts 1 to 60 whole minutes and
-// holds between 0 and MaxHourlyEnergy per hour.
+// IsValid reports whether the interval starts on a whole minute inside AllDates in every time zone,
+// lasts 1 to 60 whole minutes and holds between 0 and MaxHourlyEnergy per hour.
 func (i Interval) IsValid() bool {
-	return i.Start.Unix()%60 == 0 && i.Start.Nanosecond() == 0 &&
+	return i.Start.After((AllDates.From + 1).UTC()) && i.Start.Before((AllDates.To - 1).UTC()) &&
+		i.Start.Unix()%60 == 0 && i.Start.Nanosecond() == 0 &&
 		i.Duration%time.Minute == 0 && 0 < i.Duration && i.Duration <= time.Hour &&
 		0 <= i.Energy && i.Energy <= MaxHourlyEnergy.Prorate(int64(i.Duration), int64(time.Hour))
 }
@@ -52,8 +56,10 @@ type DailyTotal struct {
 	Energy energy.MilliwattHours
 }
 
-// IsValid reports whether the total is between 0 and 24 times MaxHourlyEnergy.
-func (t DailyTotal) IsValid() bool { return 0 <= t.Energy && t.Energy <= 24*MaxHourlyEnergy }
+// IsValid reports whether the date is in AllDates and the total is between 0 and 24 times MaxHourlyEnergy.
+func (t DailyTotal) IsValid() bool {
+	return AllDates.Contains(t.Date) && 0 <= t.Energy && t.Energy <= 24*MaxHourlyEnergy
+}
 
 // Batch is a set of measurements of one source and direction, in any order.
 type Batch struct {

@@ -24,6 +24,9 @@ type Totals struct {
 	// Usage is the imported energy. It is 0 in a gap: check HasReadings.
 	Usage tariff.Usage
 	Cost  tariff.Cost
+	// BaseEnergy and BaseCost are the parts of Usage.Peak() and Cost.Peak that a base tariff billed.
+	BaseEnergy energy.MilliwattHours
+	BaseCost   money.Amount
 	// StandingCharge covers the period's days up to today, with or without readings.
 	StandingCharge money.Amount
 
@@ -35,6 +38,8 @@ type Totals struct {
 	CoveredMinutes int
 	// ExpectedMinutes is the length of the period's days up to today, all of today included.
 	ExpectedMinutes int
+	// PendingMinutes is the part of ExpectedMinutes that has not elapsed yet.
+	PendingMinutes int
 
 	// IsSplitEstimated reports energy known from a daily total only, divided between peak and off-peak.
 	IsSplitEstimated bool
@@ -47,12 +52,15 @@ func (t Totals) Add(other Totals) Totals {
 	return Totals{
 		Usage:            t.Usage.Add(other.Usage),
 		Cost:             t.Cost.Add(other.Cost),
+		BaseEnergy:       t.BaseEnergy + other.BaseEnergy,
+		BaseCost:         t.BaseCost + other.BaseCost,
 		StandingCharge:   t.StandingCharge + other.StandingCharge,
 		Exported:         t.Exported.add(other.Exported),
 		Produced:         t.Produced.add(other.Produced),
 		SelfConsumed:     t.SelfConsumed.add(other.SelfConsumed),
 		CoveredMinutes:   t.CoveredMinutes + other.CoveredMinutes,
 		ExpectedMinutes:  t.ExpectedMinutes + other.ExpectedMinutes,
+		PendingMinutes:   t.PendingMinutes + other.PendingMinutes,
 		IsSplitEstimated: t.IsSplitEstimated || other.IsSplitEstimated,
 		IsPriceEstimated: t.IsPriceEstimated || other.IsPriceEstimated,
 	}
@@ -61,12 +69,12 @@ func (t Totals) Add(other Totals) Totals {
 // HasReadings reports whether any imported energy is known. Otherwise the period is a gap.
 func (t Totals) HasReadings() bool { return t.CoveredMinutes > 0 }
 
-// CoverageRatio returns CoveredMinutes over ExpectedMinutes, from 0 to 1.
+// CoverageRatio returns the covered share of the elapsed time, from 0 to 1.
 func (t Totals) CoverageRatio() float64 {
 	if !t.HasReadings() {
 		return 0
 	}
-	return float64(t.CoveredMinutes) / float64(max(t.ExpectedMinutes, t.CoveredMinutes))
+	return float64(t.CoveredMinutes) / float64(max(t.ExpectedMinutes-t.PendingMinutes, t.CoveredMinutes))
 }
 
 // HasCoverage reports whether readings cover at least percent of ExpectedMinutes.

@@ -25,16 +25,17 @@ const (
 )
 
 // Tariff is a set of prices, tax included. The zero value prices everything at 0.
+// Its JSON encoding is the form in which the database stores it.
 type Tariff struct {
-	Kind Kind
+	Kind Kind `json:"kind"`
 	// BaseRate applies to KindBase only.
-	BaseRate money.Rate
+	BaseRate money.Rate `json:"baseRate,omitempty"`
 	// PeakRate, OffpeakRate and OffpeakWindows apply to KindPeakOffpeak only.
-	PeakRate       money.Rate
-	OffpeakRate    money.Rate
-	OffpeakWindows []Window
+	PeakRate       money.Rate `json:"peakRate,omitempty"`
+	OffpeakRate    money.Rate `json:"offpeakRate,omitempty"`
+	OffpeakWindows []Window   `json:"offpeakWindows,omitempty"`
 
-	StandingChargeMonthly money.Amount
+	StandingChargeMonthly money.Amount `json:"standingChargeMonthly"`
 	// ExportRate is the price paid for exported energy, 0 without an export contract.
-	ExportRate money.Rate
+	ExportRate money.Rate `json:"exportRate,omitempty"`
 }

@@ -1,0 +1,64 @@
+package reading
+
+import (
+	"cmp"
+	"slices"
+
+	"voltine/server/internal/calendar"
+	"voltine/server/internal/energy"
+	"voltine/server/internal/tariff"
+)
+
+// referenceDayCount is the number of complete days from which the usual off-peak share is taken.
+const referenceDayCount = 28
+
+// splitEstimator divides energy whose time of use is unknown between the bands.
+type splitEstimator struct {
+	// completeDays are the days with a complete load curve, in ascending order.
+	completeDays []*meterDay
+}
+
+func newSplitEstimator(days []meterDay) splitEstimator {
+	estimator := splitEstimator{completeDays: make([]*meterDay, 0, len(days))}
+	for index := range days {
+		if days[index].sumImported().isComplete {
+			estimator.completeDays = append(estimator.completeDays, &days[index])
+		}
+	}
+	return estimator
+}
+
+// hasRemainder reports whether pricing days needs a splitEstimator, and therefore other days.
+func hasRemainder(days []meterDay) bool {
+	return slices.ContainsFunc(days, func(day meterDay) bool { return day.sumImported().remainder > 0 })
+}
+
+// splitRemainder divides remainder as the bands of day divide the load curves of the reference days.
+// Without reference energy it uses the off-peak share of the day's minutes.
+func (e splitEstimator) splitRemainder(day *meterDay, bands tariff.DayBands, remainder energy.MilliwattHours) tariff.Usage {
+	if len(bands.OffpeakPeriods) == 0 {
+		return tariff.Usage{Total: remainder}
+	}
+	var usual tariff.Usage
+	for _, referenceDay := range e.selectReferenceDays(day.date) {
+		for _, sample := range referenceDay.imported.samples {
+			usual = usual.Add(referenceDay.splitSample(sample, bands))
+		}
+	}
+	if usual.Total == 0 {
+		for minute := range int16(day.minuteCount) {
+			usual = usual.Add(day.splitSample(sample{startMinute: minute, durationMinutes: 1, energy: 1}, bands))
+		}
+	}
+	return tariff.Usage{Total: remainder, Offpeak: remainder.Prorate(int64(usual.Offpeak), int64(usual.Total))}
+}
+
+// selectReferenceDays returns the latest complete days before date, and later ones if there are too few.
+// Once the home has enough of them, new readings no longer move the estimate of a past day.
+func (e splitEstimator) selectReferenceDays(date calendar.Date) []*meterDay {
+	earlierDayCount, _ := slices.BinarySearchFunc(e.completeDays, date, func(day *meterDay, date calendar.Date) int {
+		return cmp.Compare(day.date, date)
+	})
+	firstIndex := max(earlierDayCount-referenceDayCount, 0)
+	return e.completeDays[firstIndex:min(firstIndex+referenceDayCount, len(e.completeDays))]
+}
