@@ -1,0 +1,47 @@
+package advice
+
+import (
+	"time"
+
+	"voltine/server/internal/analysis"
+	"voltine/server/internal/energy"
+	"voltine/server/internal/habit"
+	"voltine/server/internal/reading"
+	"voltine/server/internal/statistics"
+	"voltine/server/internal/tariff"
+)
+
+// Input is what the rules know about one home and one finished month.
+type Input struct {
+	Summary analysis.MonthSummary
+	// Hours are the measured hours of the month.
+	Hours []reading.Hour
+	// Days include the month and the 12 months before it.
+	Days    []reading.Day
+	Tariffs tariff.History
+	// Simulation is nil without a comparison tariff.
+	Simulation *analysis.Simulation
+
+	// WaterHeaterHours and ChargerHours are the month's hourly readings of those devices.
+	WaterHeaterHours []reading.Interval
+	ChargerHours     []reading.Interval
+
+	Equipment habit.Equipment
+	// HasElectricHeating is true for radiators or a heat pump in a climate with a cold season.
+	HasElectricHeating bool
+}
+
+// isHeatingElectrically reports whether the month, from October to April, includes electric heating.
+func (i Input) isHeatingElectrically() bool {
+	month := i.Summary.Month.MonthOfYear()
+	return i.HasElectricHeating && (month >= time.October || month <= time.April)
+}
+
+// computeUsualDailyEnergy returns the median imported energy of days.
+func computeUsualDailyEnergy(days []reading.Day) energy.MilliwattHours {
+	energies := make([]energy.MilliwattHours, len(days))
+	for index, day := range days {
+		energies[index] = day.Usage.Total
+	}
+	return statistics.ComputeMedian(energies)
+}

@@ -1,0 +1,76 @@
+package advice
+
+import (
+	"time"
+
+	"voltine/server/internal/analysis"
+	"voltine/server/internal/calendar"
+	"voltine/server/internal/energy"
+	"voltine/server/internal/money"
+	"voltine/server/internal/reading"
+	"voltine/server/internal/statistics"
+)
+
+const (
+	// heatingSavingPct is the share of heating energy that 1 °C less saves according to ADEME.
+	heatingSavingPct = 7
+	// winterBaselinePct raises the summer baseline, since lighting, cooking and hot water also rise in winter.
+	winterBaselinePct = 130
+)
+
+var heatingRule = rule{
+	code:     "heating",
+	evaluate: evaluateHeating,
+	message: message{
+		english: translation{
+			"Turn the heating down 1\u00a0°C",
+			"Heating was about ${Energy} this month, judging by your summer use.",
+		},
+		french: translation{
+			"Baissez le chauffage de 1\u00a0°C",
+			"Par comparaison avec l’été, le chauffage représente environ ${Energy} sur le mois.",
+		},
+	},
+}
+
+// evaluateHeating attributes to heating what the month consumed above the previous summer's median day.
+func evaluateHeating(input Input) (Parameters, money.Amount) {
+	if !input.isHeatingElectrically() {
+		return Parameters{}, 0
+	}
+	summerDays := analysis.FilterCompleteDays(input.Days, getPreviousSummer(input.Summary.Month))
+	summerEnergies := input.listConsumedEnergies(summerDays)
+	monthEnergies := input.listConsumedEnergies(input.Summary.CompleteDays)
+	if min(len(summerEnergies), len(monthEnergies)) < analysis.MinCompleteDayCount {
+		return Parameters{}, 0
+	}
+
+	baseline := statistics.ComputeMedian(summerEnergies) * winterBaselinePct / 100
+	var heatingEnergy energy.MilliwattHours
+	for _, consumedEnergy := range monthEnergies {
+		heatingEnergy += consumedEnergy - baseline
+	}
+	saving := input.priceReduction(heatingEnergy*heatingSavingPct/100, input.Summary.CompleteDays...)
+	return Parameters{Energy: heatingEnergy}, saving
+}
+
+// listConsumedEnergies returns each day's imported plus self-consumed energy. It omits a solar
+// home's days without a production measurement, whose import says more about the sun than the heating.
+func (i Input) listConsumedEnergies(days []reading.Day) []energy.MilliwattHours {
+	energies := make([]energy.MilliwattHours, 0, len(days))
+	for _, day := range days {
+		if !i.Equipment.HasSolar || day.SelfConsumed.IsMeasured {
+			energies = append(energies, day.Usage.Total+day.SelfConsumed.Energy)
+		}
+	}
+	return energies
+}
+
+// getPreviousSummer returns the last June to September before month.
+func getPreviousSummer(month calendar.Month) calendar.Range {
+	year := month.Year()
+	if month.MonthOfYear() < time.October {
+		year--
+	}
+	return calendar.Range{From: calendar.NewDate(year, time.June, 1), To: calendar.NewDate(year, time.October, 1)}
+}
