@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"voltine/server/internal/analysis"
+	"voltine/server/internal/calendar"
 	"voltine/server/internal/energy"
 	"voltine/server/internal/habit"
 	"voltine/server/internal/reading"
@@ -16,19 +17,24 @@ type Input struct {
 	Summary analysis.MonthSummary
 	// Hours are the measured hours of the month.
 	Hours []reading.Hour
-	// Days include the month and the 12 months before it.
+	// Days include those of GetInputDates.
 	Days    []reading.Day
 	Tariffs tariff.History
 	// Simulation is nil without a comparison tariff.
 	Simulation *analysis.Simulation
 
-	// WaterHeaterHours and ChargerHours are the month's hourly readings of those devices.
+	// WaterHeaterHours and ChargerHours are the month's readings of those devices, in the home's time zone.
 	WaterHeaterHours []reading.Interval
 	ChargerHours     []reading.Interval
 
 	Equipment habit.Equipment
 	// HasElectricHeating is true for radiators or a heat pump in a climate with a cold season.
 	HasElectricHeating bool
+}
+
+// GetInputDates returns the dates that the rules read for month: the month and the 12 before it.
+func GetInputDates(month calendar.Month) calendar.Range {
+	return calendar.Range{From: (month - monthsPerYear).FirstDate(), To: month.Range().To}
 }
 
 // isHeatingElectrically reports whether the month, from October to April, includes electric heating.

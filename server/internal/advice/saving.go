@@ -1,12 +1,16 @@
 package advice
 
 import (
+	"time"
+
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/energy"
 	"voltine/server/internal/money"
 	"voltine/server/internal/reading"
 	"voltine/server/internal/tariff"
 )
+
+const minutesPerHour = 60
 
 // maxDailyMovableEnergy is what a washing machine, a dishwasher and a tumble dryer use on an
 // average day: 592 kWh a year according to ADEME.
@@ -44,28 +48,35 @@ func (i Input) priceMoveToOffpeak(quantity energy.MilliwattHours, date calendar.
 		version.PriceUsage(tariff.Usage{Total: quantity, Offpeak: quantity}).Total()
 }
 
-// evaluateDevicePeakUse returns the energy that a device bought at the peak rate on days with an
-// off-peak window, and the saving from moving it there. In each hour the device is charged at most
-// what the home imported, since solar panels may have supplied the rest.
+// evaluateDevicePeakUse returns the energy that a device bought at the peak rate, and the saving
+// from moving it off-peak. In a solar home, the device bought at most what the home imported in that hour.
 func (i Input) evaluateDevicePeakUse(deviceHours []reading.Interval) (Parameters, money.Amount) {
-	energiesByStart := make(map[int64]energy.MilliwattHours, len(deviceHours))
-	for _, deviceHour := range deviceHours {
-		energiesByStart[deviceHour.Start.Unix()] += deviceHour.Energy
+	importsByStart := map[int64]energy.MilliwattHours{}
+	if i.Equipment.HasSolar {
+		for _, hour := range i.Hours {
+			importsByStart[hour.Start.Truncate(time.Hour).Unix()] = hour.Usage.Total
+		}
 	}
 
-	var peakEnergy energy.MilliwattHours
+	var parameters Parameters
 	var saving money.Amount
-	for _, hour := range i.Hours {
-		quantity := min(energiesByStart[hour.Start.Unix()], hour.Usage.Peak())
-		// In an hour with both bands, an hourly device reading does not tell in which the device ran.
-		if quantity == 0 || hour.Usage.Offpeak > 0 {
-			continue
+	for _, deviceHour := range deviceHours {
+		quantity := deviceHour.Energy
+		if i.Equipment.HasSolar {
+			quantity = min(quantity, importsByStart[deviceHour.Start.Unix()])
 		}
-		date := calendar.NewDate(hour.Start.Date())
-		if len(i.Tariffs.VersionOn(date).BandsOn(date).OffpeakPeriods) > 0 {
-			peakEnergy += quantity
-			saving += i.priceMoveToOffpeak(quantity, date)
+		if quantity > 0 && i.isMovablePeakHour(deviceHour.Start) {
+			parameters.Energy += quantity
+			saving += i.priceMoveToOffpeak(quantity, calendar.NewDate(deviceHour.Start.Date()))
 		}
 	}
-	return Parameters{Energy: peakEnergy}, saving
+	return parameters, saving
+}
+
+// isMovablePeakHour reports whether the whole hour is at the peak rate, on a day with an off-peak
+// window. In an hour with both bands, an hourly reading does not tell in which the device ran.
+func (i Input) isMovablePeakHour(start time.Time) bool {
+	date, timeOfDay := calendar.NewDate(start.Date()), calendar.TimeOfDayOf(start, start.Location())
+	bands := i.Tariffs.VersionOn(date).BandsOn(date)
+	return len(bands.OffpeakPeriods) > 0 && bands.CountOffpeakMinutes(timeOfDay, timeOfDay+minutesPerHour) == 0
 }
