@@ -55,3 +55,8 @@ func NewValidation(fieldErrors map[string]string) *Error {
 func NewInvalidField(field, code string) *Error {
 	return NewValidation(map[string]string{field: code})
 }
+
+// NewNotConfigured returns a 501 for an optional service whose environment variable is not set.
+func NewNotConfigured(variableName string) *Error {
+	return New(http.StatusNotImplemented, "feature_not_configured", variableName+" is not set on the server")
+}

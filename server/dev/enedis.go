@@ -1,0 +1,3 @@
+package main
+
+func (e *environment) setUpEnedis() error { return nil }

@@ -1,0 +1,6 @@
+package app
+
+// AnalysisServices holds the services of the feature.
+type AnalysisServices struct{}
+
+func (a *App) wireAnalysis() {}

@@ -1,0 +1,65 @@
+// Package database holds the PostgreSQL pool, transactions, and the code that sqlc generates from queries/.
+package database
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+//go:generate go tool -modfile=../../tools/go.mod sqlc generate -f ../../sqlc.yaml
+
+const defaultConnectTimeout = 10 * time.Second
+
+// Store runs queries on the pool and starts transactions.
+type Store struct {
+	*Queries
+	Pool *pgxpool.Pool
+}
+
+// Open connects to the database at url.
+func Open(ctx context.Context, url string) (*Store, error) {
+	config, err := pgxpool.ParseConfig(url)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if config.ConnConfig.ConnectTimeout == 0 {
+		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
+	}
+	config.AfterConnect = registerUTCTimestamps
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("create PostgreSQL pool: %w", err)
+	}
+	return &Store{Queries: New(pool), Pool: pool}, nil
+}
+
+func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
+
+// RunTransaction commits if work returns nil, and rolls back otherwise.
+// work must use only its argument: querying the Store deadlocks once such transactions fill the pool.
+func (s *Store) RunTransaction(ctx context.Context, work func(*Queries) error) error {
+	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error { return work(s.WithTx(tx)) })
+}
+
+// RunHomeTransaction is RunTransaction with the home's row locked, which serialises the home's writes.
+func (s *Store) RunHomeTransaction(ctx context.Context, homeID uuid.UUID, work func(*Queries) error) error {
+	return s.RunTransaction(ctx, func(queries *Queries) error {
+		if _, err := queries.LockHome(ctx, homeID); err != nil {
+			return fmt.Errorf("lock home %s: %w", homeID, err)
+		}
+		return work(queries)
+	})
+}

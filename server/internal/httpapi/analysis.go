@@ -1,0 +1,4 @@
+package httpapi
+
+// AnalysisHandler has no operations yet.
+type AnalysisHandler struct{}

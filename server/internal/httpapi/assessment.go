@@ -1,0 +1,4 @@
+package httpapi
+
+// AssessmentHandler has no operations yet.
+type AssessmentHandler struct{}

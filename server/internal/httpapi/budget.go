@@ -1,0 +1,4 @@
+package httpapi
+
+// BudgetHandler has no operations yet.
+type BudgetHandler struct{}

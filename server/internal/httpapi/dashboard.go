@@ -1,0 +1,4 @@
+package httpapi
+
+// DashboardHandler has no operations yet.
+type DashboardHandler struct{}

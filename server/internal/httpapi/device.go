@@ -1,0 +1,4 @@
+package httpapi
+
+// DeviceHandler has no operations yet.
+type DeviceHandler struct{}

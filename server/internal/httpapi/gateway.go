@@ -1,0 +1,4 @@
+package httpapi
+
+// GatewayHandler has no operations yet.
+type GatewayHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// ImportHandler has no operations yet.
+type ImportHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// LiveReaderHandler has no operations yet.
+type LiveReaderHandler struct{}

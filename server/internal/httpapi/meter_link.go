@@ -1,0 +1,4 @@
+package httpapi
+
+// MeterLinkHandler has no operations yet.
+type MeterLinkHandler struct{}

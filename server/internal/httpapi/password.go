@@ -1,0 +1,4 @@
+package httpapi
+
+// PasswordHandler has no operations yet.
+type PasswordHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// PersonalDataHandler has no operations yet.
+type PersonalDataHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// ReadingHandler has no operations yet.
+type ReadingHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// ScheduleHandler has no operations yet.
+type ScheduleHandler struct{}

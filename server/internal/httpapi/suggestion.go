@@ -1,0 +1,4 @@
+package httpapi
+
+// SuggestionHandler has no operations yet.
+type SuggestionHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// TariffHandler has no operations yet.
+type TariffHandler struct{}
