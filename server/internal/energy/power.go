@@ -5,7 +5,12 @@ import (
 	"time"
 )
 
-// FromAveragePower returns the energy of averageWatts over duration, to the nearest milliwatt-hour.
+// FromWattHours converts watt-hours, rounding to the nearest milliwatt-hour.
+func FromWattHours(wattHours float64) MilliwattHours {
+	return MilliwattHours(math.Round(wattHours * float64(WattHour)))
+}
+
+// FromAveragePower returns the energy of averageWatts over duration.
 func FromAveragePower(averageWatts float64, duration time.Duration) MilliwattHours {
-	return MilliwattHours(math.Round(averageWatts * float64(WattHour) * duration.Hours()))
+	return FromWattHours(averageWatts * duration.Hours())
 }

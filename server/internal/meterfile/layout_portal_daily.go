@@ -47,7 +47,7 @@ func readPortalDailyRows(t *table) error {
 		target.days = append(target.days, interval{line: t.line, Interval: reading.Interval{
 			Start:    day.date.Start(t.parser.location),
 			Duration: day.date.Duration(t.parser.location),
-			Energy:   energy.MilliwattHours(math.Round(value * float64(energy.WattHour))),
+			Energy:   energy.FromWattHours(value),
 		}})
 	}
 	return nil
