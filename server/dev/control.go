@@ -6,9 +6,11 @@ import (
 	"io"
 	"net/http"
 	"time"
+
+	"voltine/server/api"
 )
 
-// setUpControl adds the routes that set the clock and run a job.
+// setUpControl adds the routes that set the clock, run a job and give the demo login.
 func (e *environment) setUpControl() {
 	type clockState struct {
 		Now time.Time `json:"now"`
@@ -19,6 +21,9 @@ func (e *environment) setUpControl() {
 	addControlRoute(e, "PUT /clock", func(_ *http.Request, input clockState) (any, error) {
 		e.clock.setTime(input.Now)
 		return input, nil
+	})
+	addControlRoute(e, "GET /demo-credentials", func(*http.Request, struct{}) (any, error) {
+		return api.SignInInput{Email: demoEmail, Password: demoPassword}, nil
 	})
 	addControlRoute(e, "POST /jobs/{name}", func(request *http.Request, _ struct{}) (any, error) {
 		return nil, e.app.Jobs.RunDue(request.Context(), request.PathValue("name"))

@@ -67,7 +67,8 @@ func runServer() (err error) {
 		if err != nil {
 			return fmt.Errorf("listen on -control-port: %w", err)
 		}
-		fmt.Printf("API on %s. Sign in as %s with the password %s\n", env.apiURL, demoEmail, demoPassword)
+		fmt.Printf("API on %s, control routes on http://%s\n", env.apiURL, controlListener.Addr())
+		fmt.Printf("Sign in as %s with the password %s\n", demoEmail, demoPassword)
 		return app.ServeHandler(ctx, controlListener, env.control)
 	})
 	return group.Wait()
