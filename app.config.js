@@ -1,0 +1,28 @@
+module.exports = {
+  name: 'Voltine',
+  slug: 'voltine',
+  scheme: 'voltine',
+  version: require('./package.json').version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: 'app.voltine', googleServicesFile: process.env.GOOGLE_SERVICES_PLIST },
+  android: { package: 'app.voltine', googleServicesFile: process.env.GOOGLE_SERVICES_JSON },
+  plugins: [
+    '@react-native-firebase/app',
+    '@react-native-firebase/crashlytics',
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    '@react-native-community/datetimepicker',
+    'expo-font',
+    'expo-localization',
+    [
+      'expo-location',
+      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
+    ],
+    'expo-notifications',
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-sharing',
+    'expo-splash-screen',
+    'expo-web-browser',
+  ],
+};

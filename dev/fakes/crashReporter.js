@@ -1,0 +1,5 @@
+/** A crash reporter that discards everything. */
+export const fakeCrashReporter = {
+  setUserId() {},
+  recordError() {},
+};

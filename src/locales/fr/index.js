@@ -1,0 +1,14 @@
+export { default as account } from './account.json';
+export { default as analysis } from './analysis.json';
+export { default as auth } from './auth.json';
+export { default as budget } from './budget.json';
+export { default as common } from './common.json';
+export { default as consumption } from './consumption.json';
+export { default as dashboard } from './dashboard.json';
+export { default as devices } from './devices.json';
+export { default as home } from './home.json';
+export { default as meter } from './meter.json';
+export { default as onboarding } from './onboarding.json';
+export { default as schedules } from './schedules.json';
+export { default as suggestions } from './suggestions.json';
+export { default as tariff } from './tariff.json';

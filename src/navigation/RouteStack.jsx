@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const Stack = createNativeStackNavigator();
+
+/**
+ * A native stack of `routes`. Screens draw their own headers.
+ * @param {{ routes: import('./routes').Route[], initialRouteName?: string, navigationKey?: string }} props
+ *   A change of `navigationKey` closes every open screen.
+ */
+export function RouteStack({ routes, initialRouteName, navigationKey }) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      initialRouteName={initialRouteName}
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+    >
+      {routes.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} navigationKey={navigationKey} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,50 @@
+/** Renders the whole app against the mock API. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { act, render, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { App } from '@/App';
+import { SESSION_STORAGE_KEY } from '@/hooks/useSessionPersistence';
+import { navigationRef } from '@/navigation/navigationRef';
+import { endSession } from '@/stores/authStore';
+import { setLanguagePreference } from '@/stores/preferencesStore';
+import { dismissToast } from '@/stores/toastStore';
+import { createId } from '@/utils/createId';
+
+import { createFakeServices } from './fakeServices';
+import { SESSION } from './fixtures/account';
+
+// Each test is another account, so that a throttled cache write of the previous test is discarded.
+let userId;
+
+beforeEach(async () => {
+  userId = createId();
+  endSession();
+  dismissToast();
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});
+
+/**
+ * Starts the app and waits for its first screen. A second call in one test, after `screen.unmount()`, is a cold start
+ * with the stored cache.
+ * @param {{ path?: string, language?: 'en' | 'fr', isSignedIn?: boolean,
+ *   services?: Partial<import('@/context/ServicesContext').Services> }} [options] `path` is the deep link to open.
+ */
+export async function renderApp({ path, language = 'en', isSignedIn = true, services: serviceOverrides } = {}) {
+  const services = { ...createFakeServices(), ...serviceOverrides };
+  if (isSignedIn)
+    await services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify({ token: SESSION.token, userId }));
+  setLanguagePreference(language);
+  Linking.getInitialURL.mockResolvedValue(path ? `voltine://${path}` : null);
+
+  render(<App services={services} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  return { user: userEvent.setup(), services };
+}
+
+/** Connects or disconnects the phone. */
+export function setOnline(isOnline) {
+  act(() => onlineManager.setOnline(isOnline));
+}
