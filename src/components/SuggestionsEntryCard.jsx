@@ -1,0 +1,4 @@
+/** Leads to the open suggestions. */
+export function SuggestionsEntryCard() {
+  return null;
+}

@@ -1,0 +1,2 @@
+/** Charts that several screens use. */
+export { StackedBarChart } from './StackedBarChart';

@@ -1,0 +1,4 @@
+/** The Dashboard's quick device toggles. */
+export function DashboardDevices() {
+  return null;
+}
