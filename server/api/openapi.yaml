@@ -1839,8 +1839,11 @@ components:
         measuredSavingEur:
           type: number
           description: From 7 days after acceptance. May be negative.
+        measuredTotalEur:
+          type: number
+          description: The measured saving since acceptance. `measuredSavingEur` is the same figure per month.
         createdAt: {type: string, format: date-time}
-    SuggestionEmptyReason: {type: string, enum: [no_device, learning, nothing_to_gain]}
+    SuggestionEmptyReason: {type: string, enum: [no_device, rated_power_required, learning, nothing_to_gain]}
     SuggestionSummary:
       type: object
       required: [openCount, savingEur]
