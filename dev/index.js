@@ -22,7 +22,8 @@ function getDefaultApiUrl() {
 const services = {
   ...nativeServices,
   ...(isBrowser && browserServices),
-  apiUrl: process.env.EXPO_PUBLIC_API_URL || getDefaultApiUrl(),
+  // Each end-to-end test starts its own server and sets `testApiUrl`.
+  apiUrl: globalThis.testApiUrl ?? (process.env.EXPO_PUBLIC_API_URL || getDefaultApiUrl()),
   crashReporter: fakeCrashReporter,
   pushGateway: createFakePushGateway(),
 };
