@@ -1,30 +1,72 @@
+/** Chooses between the three flows: authentication, onboarding and the tabs. */
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
+import { PendingScreen } from '@/components/PendingScreen';
 import { useTheme } from '@/context/ThemeContext';
+import { useLocaleSync, useUser } from '@/hooks/useAccount';
+import { useHome } from '@/hooks/useHome';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useAuthStore } from '@/stores/authStore';
 
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
+import { FULL_SCREEN_ROUTES } from './routes';
 import { authRoutes } from './routes/authRoutes';
+import { onboardingRoutes } from './routes/onboardingRoutes';
 import { RouteStack } from './RouteStack';
-import { SignedInNavigator } from './SignedInNavigator';
+import { TabNavigator } from './TabNavigator';
 
-/** Shows the authentication screens, or the app of the signed-in user. */
-export function RootNavigator() {
+const MAIN_ROUTES = [{ name: 'Tabs', component: TabNavigator }, ...FULL_SCREEN_ROUTES];
+const ONBOARDING_ROUTES = [...onboardingRoutes, ...FULL_SCREEN_ROUTES];
+const ROUTE_NAME_BY_STEP = { home: 'HomeStep', tariff: 'TariffStep', meter: 'MeterStep' };
+
+/** A root stack in its own container, so that no screen of one flow survives into the next. */
+function Flow({ routes, initialRouteName, hasDeepLinks = false, children }) {
   const { colors, isDark } = useTheme();
-  const isSignedIn = useAuthStore((state) => state.token !== null);
-  const signOutReason = useAuthStore((state) => state.signOutReason);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
-  const firstAuthRoute = signOutReason ? 'SignIn' : 'Welcome';
 
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={{ enabled: false }}>
-      {isSignedIn ? (
-        <SignedInNavigator />
-      ) : (
-        <RouteStack routes={authRoutes} initialRouteName={firstAuthRoute} navigationKey={firstAuthRoute} />
-      )}
+    <NavigationContainer ref={navigationRef} linking={hasDeepLinks ? linking : undefined} theme={theme}>
+      <RouteStack routes={routes} initialRouteName={initialRouteName} />
+      {children}
     </NavigationContainer>
   );
+}
+
+function LiveUpdates() {
+  useLiveUpdates();
+  return null;
+}
+
+function SignedInFlow() {
+  const userQuery = useUser();
+  // Screens format dates in the home's time zone, so none renders before the home is known.
+  const homeQuery = useHome();
+  useLocaleSync();
+
+  if (userQuery.data === undefined || homeQuery.data === undefined)
+    return <PendingScreen queries={[userQuery, homeQuery]} />;
+
+  const { onboardingStep } = userQuery.data;
+  if (onboardingStep !== 'done') {
+    return (
+      <Flow key="onboarding" routes={ONBOARDING_ROUTES} initialRouteName={ROUTE_NAME_BY_STEP[onboardingStep]}>
+        {homeQuery.data && <LiveUpdates />}
+      </Flow>
+    );
+  }
+  return (
+    <Flow key="main" routes={MAIN_ROUTES} hasDeepLinks>
+      <LiveUpdates />
+    </Flow>
+  );
+}
+
+/** Shows the authentication screens, the onboarding step at which the user stopped, or the tabs. */
+export function RootNavigator() {
+  const isSignedIn = useAuthStore((state) => state.token !== null);
+  const signOutReason = useAuthStore((state) => state.signOutReason);
+  if (isSignedIn) return <SignedInFlow />;
+  return <Flow routes={authRoutes} initialRouteName={signOutReason ? 'SignIn' : 'Welcome'} />;
 }

@@ -5,10 +5,9 @@ const Stack = createNativeStackNavigator();
 
 /**
  * A native stack of `routes`. Screens draw their own headers.
- * @param {{ routes: import('./routes').Route[], initialRouteName?: string, navigationKey?: string }} props
- *   A change of `navigationKey` closes every open screen.
+ * @param {{ routes: import('./routes').Route[], initialRouteName?: string }} props
  */
-export function RouteStack({ routes, initialRouteName, navigationKey }) {
+export function RouteStack({ routes, initialRouteName }) {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
@@ -16,7 +15,7 @@ export function RouteStack({ routes, initialRouteName, navigationKey }) {
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
     >
       {routes.map(({ name, component }) => (
-        <Stack.Screen key={name} name={name} component={component} navigationKey={navigationKey} />
+        <Stack.Screen key={name} name={name} component={component} />
       ))}
     </Stack.Navigator>
   );

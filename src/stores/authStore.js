@@ -1,15 +1,29 @@
 /** The session. `useSessionPersistence` mirrors it in the secure store. */
 import { create } from 'zustand';
 
-/** `initialUser` is the user of the sign-in reply, and null after a cold start. */
-export const useAuthStore = create(() => ({ token: null, userId: null, initialUser: null, signOutReason: null }));
+const SIGNED_OUT_STATE = {
+  token: null,
+  userId: null,
+  /** The user of the sign-in reply. Null after a cold start. */
+  initialUser: null,
+  signOutReason: null,
+  isSignOutRequested: false,
+};
+
+export const useAuthStore = create(() => SIGNED_OUT_STATE);
 
 /** @param {import('@/api/schema').components['schemas']['Session']} session */
 export function startSession({ token, user }) {
-  useAuthStore.setState({ token, userId: user.id, initialUser: user, signOutReason: null });
+  useAuthStore.setState({ ...SIGNED_OUT_STATE, token, userId: user.id, initialUser: user });
 }
 
-/** @param {'expired' | null} [signOutReason] With a reason, the app opens Sign in and explains it. */
-export function endSession(signOutReason = null) {
-  useAuthStore.setState({ token: null, userId: null, initialUser: null, signOutReason });
+/** Marks a revocation as expected: the server can close the socket before it answers the sign-out request. */
+export function setSignOutRequested(isSignOutRequested) {
+  useAuthStore.setState({ isSignOutRequested });
+}
+
+/** @param {'expired' | null} [reason] With a reason, the app opens Sign in and explains it. */
+export function endSession(reason = null) {
+  const { token, isSignOutRequested } = useAuthStore.getState();
+  if (token) useAuthStore.setState({ ...SIGNED_OUT_STATE, signOutReason: isSignOutRequested ? null : reason });
 }

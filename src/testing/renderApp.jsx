@@ -7,7 +7,7 @@ import { Linking } from 'react-native';
 import { App } from '@/App';
 import { SESSION_STORAGE_KEY } from '@/hooks/useSessionPersistence';
 import { navigationRef } from '@/navigation/navigationRef';
-import { endSession } from '@/stores/authStore';
+import { useAuthStore } from '@/stores/authStore';
 import { setLanguagePreference } from '@/stores/preferencesStore';
 import { dismissToast } from '@/stores/toastStore';
 import { createId } from '@/utils/createId';
@@ -20,7 +20,7 @@ let userId;
 
 beforeEach(async () => {
   userId = createId();
-  endSession();
+  useAuthStore.setState(useAuthStore.getInitialState());
   dismissToast();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();

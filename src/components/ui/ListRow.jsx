@@ -9,14 +9,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
- * An icon, a title and a subtitle. `right` is outside the pressable area, so that a screen reader reaches a
- * control placed there.
+ * An icon, a title with an optional `badge`, and a subtitle. `right` is outside the pressable area, so that a screen
+ * reader reaches a control placed there.
  */
 export function ListRow({
   icon,
   iconTint,
   iconColor,
   title,
+  badge,
   subtitle,
   right,
   onPress,
@@ -31,9 +32,12 @@ export function ListRow({
       <Container onPress={onPress} style={styles.content} {...containerProps}>
         {icon && <IconBadge icon={icon} tint={iconTint} color={iconColor} />}
         <View style={styles.texts}>
-          <Text variant="strong" color={color}>
-            {title}
-          </Text>
+          <Row gap={SPACING.sm}>
+            <Text variant="strong" color={color} style={styles.title}>
+              {title}
+            </Text>
+            {badge}
+          </Row>
           {Boolean(subtitle) && (
             <Text variant="caption" color={secondaryColor}>
               {subtitle}
@@ -50,4 +54,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 56, paddingVertical: 10 },
   texts: { flex: 1 },
+  title: { flexShrink: 1 },
 });

@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+
+// Android emits only the "did" events.
+const [SHOW_EVENT, HIDE_EVENT] =
+  Platform.OS === 'ios' ? ['keyboardWillShow', 'keyboardWillHide'] : ['keyboardDidShow', 'keyboardDidHide'];
+
+/** Returns whether the on-screen keyboard is open. */
+export function useIsKeyboardVisible() {
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
+      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  return isVisible;
+}

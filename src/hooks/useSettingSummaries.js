@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useApiQuery } from './useApiQuery';
+import { useFormat } from './useFormat';
+import { useHome } from './useHome';
+import { useTariff } from './useTariff';
+
+/** Returns one line on each of the home, tariff, meter and budget. A line is empty until its data is loaded. */
+export function useSettingSummaries() {
+  const { t } = useTranslation('account');
+  const { formatCompactNumber, formatDate, formatEuros, formatTimestamp } = useFormat();
+  const home = useHome().data;
+  const tariff = useTariff().data;
+  const meterLink = useApiQuery('/meter-link', { isOptional: true }).data;
+  const budgetSettings = useApiQuery('/budget-settings').data;
+
+  const describeHome = ({ type, surfaceM2, occupants }) =>
+    t('summaries.home', { type: t(`home:types.${type}`), surfaceM2, count: occupants });
+
+  const describeTariff = ({ kind, validFrom }) =>
+    t('summaries.tariff', { kind: t(`tariff:kinds.${kind}`), date: formatDate(validFrom) });
+
+  function describeMeterLink(link) {
+    if (link?.status === 'active' && link.lastSyncAt)
+      return t('summaries.meter.synced', { time: formatTimestamp(link.lastSyncAt) });
+    return t(`summaries.meter.${link?.status ?? 'none'}`);
+  }
+
+  function describeBudget({ monthlyBudgetEur, dailyThresholdKWh }) {
+    const parts = [
+      monthlyBudgetEur &&
+        t('summaries.budget', { amount: formatEuros(monthlyBudgetEur, Number.isInteger(monthlyBudgetEur) ? 0 : 2) }),
+      dailyThresholdKWh && t('summaries.threshold', { kWh: formatCompactNumber(dailyThresholdKWh) }),
+    ];
+    return parts.filter(Boolean).join(' · ') || t('summaries.noBudget');
+  }
+
+  return {
+    home: home && describeHome(home),
+    tariff: tariff && describeTariff(tariff),
+    meter: meterLink === undefined ? undefined : describeMeterLink(meterLink),
+    budget: budgetSettings && describeBudget(budgetSettings),
+  };
+}
