@@ -18,7 +18,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: 'jsconfig.json' } } },
-    rules: { eqeqeq: ['error', 'smart'], 'prefer-const': 'error' },
+    rules: { eqeqeq: ['error', 'smart'], 'prefer-const': 'error', 'import/named': 'error' },
   },
   {
     files: ['index.js', 'src/**'],

@@ -5,6 +5,7 @@ import { api } from '@/api/client';
 import { startSession } from '@/stores/authStore';
 
 import { useApiForm } from './useApiForm';
+import { useApiMutation } from './useApiMutation';
 
 /** Returns whether `AuthLayout` shows `error` in its banner. A 422 goes to the fields instead. */
 export const isFormLevelError = (error) => error.status !== 422;
@@ -34,6 +35,15 @@ export function useResetRequestForm({ email = '', onSent }) {
   return useAuthForm('/auth/password-reset', {
     defaultValues: { email },
     onSuccess: (_result, values) => onSent(values.email.trim()),
+  });
+}
+
+/** Returns the mutation that has another reset code sent to `email`. */
+export function useResendResetCode(email) {
+  const { t } = useTranslation('auth');
+  return useApiMutation({
+    mutationFn: () => api.post('/auth/password-reset', { email }),
+    successMessage: t('reset.resent'),
   });
 }
 

@@ -24,6 +24,7 @@ const consentBrowser = {
 
 export const nativeServices = {
   clock: { now: () => new Date() },
+  createWebSocket: (url) => new WebSocket(url),
   secureStorage,
   consentBrowser,
   files,

@@ -31,6 +31,7 @@ export function createFakeServices() {
   return {
     apiUrl: API_URL,
     clock: { now: () => NOW },
+    createWebSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     secureStorage: createFakeSecureStorage(),
     crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
     pushGateway: createFakePushGateway(),
