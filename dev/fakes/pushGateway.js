@@ -1,9 +1,18 @@
 export const FAKE_PUSH_TOKEN = 'fake-push-token';
 
-/** Returns a `PushGateway` with a fixed token. Tests call `setPermissionState` and `deliverPush`. */
+function addHandler(handlers, handler) {
+  handlers.add(handler);
+  return () => {
+    handlers.delete(handler);
+  };
+}
+
+/** Returns a `PushGateway` with a fixed token. Tests call `setPermissionState`, `deliverPush` and `tapPush`. */
 export function createFakePushGateway() {
-  const handlers = new Set();
+  const receiveHandlers = new Set();
+  const openHandlers = new Set();
   let permissionState = 'undetermined';
+  let launchPush = null;
 
   return {
     async register() {
@@ -11,14 +20,22 @@ export function createFakePushGateway() {
       permissionState = 'granted';
       return FAKE_PUSH_TOKEN;
     },
-    onReceive(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
+    onReceive: (handler) => addHandler(receiveHandlers, handler),
+    onOpen(handler) {
+      if (launchPush) handler(launchPush);
+      launchPush = null;
+      return addHandler(openHandlers, handler);
     },
     permissionState: async () => permissionState,
+
     setPermissionState(state) {
       permissionState = state;
     },
-    deliverPush: (push) => handlers.forEach((handler) => handler(push)),
+    deliverPush: (push) => receiveHandlers.forEach((handler) => handler(push)),
+    /** Without a subscriber, this is the tap that launches the app. */
+    tapPush(push) {
+      if (openHandlers.size === 0) launchPush = push;
+      openHandlers.forEach((handler) => handler(push));
+    },
   };
 }

@@ -2,17 +2,34 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Screen } from '@/components/ui';
 import { useCompleteOnboarding } from '@/hooks/useAccount';
+import { useFeatures } from '@/hooks/useFeatures';
+import { useImportedRanges } from '@/hooks/useImports';
+import { useMeterLink } from '@/hooks/useMeterLink';
+import { ReadingSources } from '@/screens/meter/ReadingSources';
 
-import { StepHeader } from './StepHeader';
+import { StepHeader, StepTitle } from './StepHeader';
 
-/** Onboarding step 3. */
+/** Onboarding step 3: choose where the readings come from, or skip. */
 export function MeterStepScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('meter');
   const completion = useCompleteOnboarding();
-  return (
-    <Screen
-      header={<StepHeader step={3} />}
-      footer={<Button label={t('actions.continue')} onPress={completion.mutate} isLoading={completion.isPending} />}
+  const variant = useFeatures().data?.meterLink === false ? 'withoutLink' : 'withLink';
+  const isLinked = useMeterLink().data?.status === 'active';
+  const hasImports = useImportedRanges().data?.items.length > 0;
+  const hasSource = isLinked || hasImports;
+
+  const footer = (
+    <Button
+      variant={hasSource ? 'primary' : 'link'}
+      label={t(hasSource ? 'actions.continue' : 'step.skip')}
+      onPress={completion.mutate}
+      isLoading={completion.isPending}
     />
+  );
+  return (
+    <Screen header={<StepHeader step={3} />} footer={footer}>
+      <StepTitle title={t(`step.${variant}.title`)} subtitle={t(`step.${variant}.subtitle`)} />
+      <ReadingSources />
+    </Screen>
   );
 }

@@ -1,0 +1,117 @@
+/** File imports: uploading, the imported date ranges and their removal. */
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { api } from '@/api/client';
+import { applyEvent, READING_QUERY_KEYS } from '@/api/events';
+import { useServices } from '@/context/ServicesContext';
+import { showToast } from '@/stores/toastStore';
+import { createId } from '@/utils/createId';
+import { addDuration } from '@/utils/period';
+
+import { useApiForm } from './useApiForm';
+import { useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
+
+/**
+ * @typedef {object} Upload
+ * @property {string} id
+ * @property {{ name: string, sizeBytes?: number, formDataPart: unknown }} file
+ * @property {'queued' | 'uploading' | 'imported' | 'unconfirmed' | 'failed'} status
+ *   `unconfirmed` waits for the user to accept a file of another meter.
+ * @property {number} [progressRatio]
+ * @property {import('@/api/schema').components['schemas']['ImportSummary']} [summary]
+ * @property {{ code: string, status?: number, details?: object }} [error]
+ */
+
+const UPLOAD_TIMEOUT_MS = 180_000;
+// The server's limit. It may close the connection on a larger body, which would read as a network failure.
+const MAX_FILE_MEGABYTES = 20;
+const FILE_TOO_LARGE_ERROR = { code: 'file_too_large', status: 413, details: { limitMegabytes: MAX_FILE_MEGABYTES } };
+
+/** Reads the continuous date ranges that have imported readings, newest first. */
+export function useImportedRanges() {
+  return useApiQuery('/imports');
+}
+
+/** Sends `file` and returns the fields of its `Upload` that describe the outcome. */
+async function sendFile(file, { confirmMeter, onProgress }) {
+  if (file.sizeBytes > MAX_FILE_MEGABYTES * 2 ** 20) return { status: 'failed', error: FILE_TOO_LARGE_ERROR };
+  const formData = new FormData();
+  formData.append('file', file.formDataPart);
+  try {
+    const summary = await api.post('/imports', formData, {
+      params: { confirmMeter },
+      headers: { 'Content-Type': 'multipart/form-data' },
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+    });
+    return { status: 'imported', summary };
+  } catch (error) {
+    return { status: error.code === 'meter_mismatch' ? 'unconfirmed' : 'failed', error };
+  }
+}
+
+/** Picks meter files and uploads them one after another. A refused file does not stop the others. */
+export function useFileImport() {
+  const { files } = useServices();
+  const queryClient = useQueryClient();
+  const [uploads, setUploads] = useState(/** @type {Upload[]} */ ([]));
+
+  function updateUploads(targets, changes) {
+    const ids = targets.map(({ id }) => id);
+    setUploads((current) => current.map((upload) => (ids.includes(upload.id) ? { ...upload, ...changes } : upload)));
+  }
+
+  async function sendUploads(batch, { confirmMeter } = {}) {
+    updateUploads(batch, { status: 'queued', progressRatio: 0 });
+    for (const upload of batch) {
+      updateUploads([upload], { status: 'uploading' });
+      const onProgress = (progressRatio) => updateUploads([upload], { progressRatio });
+      updateUploads([upload], await sendFile(upload.file, { confirmMeter, onProgress }));
+    }
+    applyEvent(queryClient, { type: 'readings' });
+  }
+
+  const picker = useApiMutation({
+    mutationFn: () => files.pickFiles(),
+    onSuccess(pickedFiles) {
+      if (pickedFiles.length === 0) return;
+      const batch = pickedFiles.map((file) => ({ id: createId(), file, status: 'queued' }));
+      setUploads((current) => [...batch, ...current]);
+      sendUploads(batch);
+    },
+  });
+
+  // One question covers every file of the same meter.
+  const mismatch = uploads.find(({ status }) => status === 'unconfirmed')?.error.details;
+  const mismatchedUploads = uploads.filter(
+    ({ status, error }) => status === 'unconfirmed' && error.details.fileMeterRef === mismatch.fileMeterRef,
+  );
+
+  return {
+    uploads,
+    isBusy: picker.isPending || uploads.some(({ status }) => status === 'queued' || status === 'uploading'),
+    pickFiles: picker.mutate,
+    retryUpload: (upload) => sendUploads([upload]),
+    mismatch: mismatch && { ...mismatch, fileCount: mismatchedUploads.length },
+    confirmMismatch: () => sendUploads(mismatchedUploads, { confirmMeter: true }),
+    rejectMismatch: () => updateUploads(mismatchedUploads, { status: 'failed' }),
+  };
+}
+
+/** The form that removes the imported readings of an inclusive date range, which starts as `range`. */
+export function useImportRemovalForm(range, onRemoved) {
+  const { t } = useTranslation('meter');
+  return useApiForm({
+    defaultValues: range,
+    async mutationFn({ firstDate, lastDate }) {
+      const params = { from: firstDate, to: addDuration(lastDate, { days: 1 }) };
+      const { dayCount } = await api.delete('/imports', { params });
+      showToast({ message: t('removal.success', { count: dayCount }), tone: 'success' });
+    },
+    invalidates: READING_QUERY_KEYS,
+    onSuccess: onRemoved,
+  });
+}
