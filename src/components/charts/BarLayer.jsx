@@ -59,7 +59,7 @@ export function BarLayer({ bars, colorNames, maxValue, width, height, selectedKe
   }
 
   return (
-    <View aria-hidden style={styles.layer}>
+    <View testID="chart-bars" aria-hidden style={styles.layer}>
       <BarChart
         mode="stacked"
         data={bars.map((bar) => buildRow(bar, maxValue / height))}

@@ -1,0 +1,103 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { createFakeServices } from '@/testing/fakeServices';
+import { DASHBOARD, THRESHOLD_ALERT } from '@/testing/fixtures/tracking';
+import { mockRoute } from '@/testing/mockApi';
+import { renderApp } from '@/testing/renderApp';
+
+const THRESHOLD_PUSH = { alertId: 'first', kind: 'threshold', periodKey: '2027-01-16' };
+const BUDGET_PUSH = { alertId: 'second', kind: 'budget_80', periodKey: '2026-12' };
+
+const getLatestSocket = (services) => services.createWebSocket.mock.results.at(-1).value;
+
+async function renderDashboard(options) {
+  const result = await renderApp(options);
+  await screen.findByText('€82.40');
+  return result;
+}
+
+function returnToForeground() {
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
+}
+
+beforeEach(() => {
+  mockRoute('get', '/dashboard', DASHBOARD);
+  mockRoute('post', '/alerts/:id/read');
+});
+
+test('shows a new alert when the socket announces it', async () => {
+  const { services } = await renderDashboard();
+  mockRoute('get', '/dashboard', { ...DASHBOARD, alerts: [THRESHOLD_ALERT] });
+
+  act(() => getLatestSocket(services).onmessage({ data: '{"type":"alerts"}' }));
+
+  expect(await screen.findByText('Over your threshold on Saturday')).toBeVisible();
+});
+
+test('shows a new alert when its push arrives', async () => {
+  const { services } = await renderDashboard();
+  mockRoute('get', '/dashboard', { ...DASHBOARD, alerts: [THRESHOLD_ALERT] });
+
+  act(() => services.pushGateway.deliverPush(THRESHOLD_PUSH));
+
+  expect(await screen.findByText('Over your threshold on Saturday')).toBeVisible();
+});
+
+test('leads to Sign in when the socket closes with 4401', async () => {
+  const { services } = await renderDashboard();
+
+  act(() => getLatestSocket(services).onclose({ code: 4401 }));
+
+  expect(await screen.findByText('Welcome back')).toBeVisible();
+});
+
+test('replaces the socket on return to the foreground', async () => {
+  const { services } = await renderDashboard();
+  const firstSocket = getLatestSocket(services);
+
+  returnToForeground();
+
+  expect(firstSocket.close).toHaveBeenCalled();
+  expect(services.createWebSocket).toHaveBeenCalledTimes(2);
+});
+
+test('sends an unchanged push token only once', async () => {
+  const requests = mockRoute('put', '/me/push-token');
+  const { pushGateway } = createFakeServices();
+  pushGateway.setPermissionState('granted');
+  jest.spyOn(pushGateway, 'register');
+  await renderDashboard({ services: { pushGateway } });
+
+  await waitFor(() => {
+    returnToForeground();
+    expect(pushGateway.register.mock.calls.length).toBeGreaterThan(2);
+  });
+
+  expect(requests.map(({ body }) => body)).toEqual([{ token: 'fake-push-token', platform: Platform.OS }]);
+});
+
+test('does not ask for the notification permission at start', async () => {
+  const { services } = await renderDashboard();
+
+  expect(await services.pushGateway.permissionState()).toBe('undetermined');
+});
+
+test('a tapped threshold notification opens its day', async () => {
+  const { services } = await renderDashboard();
+
+  act(() => services.pushGateway.tapPush(THRESHOLD_PUSH));
+
+  expect(await screen.findByRole('button', { name: /^Saturday 16 Jan,/ })).toBeVisible();
+});
+
+test('a budget notification that starts the app opens its month', async () => {
+  const { pushGateway } = createFakeServices();
+  pushGateway.tapPush(BUDGET_PUSH);
+
+  await renderApp({ services: { pushGateway } });
+
+  expect(await screen.findByRole('button', { name: /^December 2026,/ })).toBeVisible();
+});
