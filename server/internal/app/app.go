@@ -67,6 +67,8 @@ type App struct {
 	limiter      *ratelimit.Limiter
 	handlers     httpapi.Handlers
 	features     api.Features
+	// redisNamespace is in every Redis key, so that deployments on different databases can share one Redis.
+	redisNamespace string
 	// workers run on every replica until their context ends.
 	workers []func(context.Context)
 }
@@ -89,10 +91,9 @@ func New(ctx context.Context, options Options) (*App, error) {
 		requestRedis: newRequestRedisClient(*redisOptions),
 		workerRedis:  redis.NewClient(redisOptions),
 	}
-	// Deployments on different databases can share one Redis.
-	redisNamespace := "voltine:" + store.Pool.Config().ConnConfig.Database
-	a.limiter = ratelimit.NewLimiter(a.requestRedis, redisNamespace)
-	a.Jobs = job.NewRunner(a.requestRedis, redisNamespace, options.Logger, a.Metrics)
+	a.redisNamespace = "voltine:" + store.Pool.Config().ConnConfig.Database
+	a.limiter = ratelimit.NewLimiter(a.requestRedis, a.redisNamespace)
+	a.Jobs = job.NewRunner(a.requestRedis, a.redisNamespace, options.Logger, a.Metrics)
 	a.workers = append(a.workers, a.Events.Run)
 
 	a.wireFeatures()
