@@ -25,8 +25,7 @@ func (h Household) generateLoad(date calendar.Date) dailyLoad {
 	drawBetween := func(low, high float64) float64 { return low + (high-low)*random.Float64() }
 	occupants := float64(h.Occupants)
 	isWeekend := date.Weekday() >= 6
-	// 1 in mid-January and -1 in mid-July.
-	winterFactor := math.Cos(2 * math.Pi * float64(date.UTC().YearDay()-15) / 365)
+	winterFactor := computeWinterFactor(date)
 
 	var load dailyLoad
 	meanCelsius := 12.5 - 7.5*winterFactor + computeTemperatureAnomaly(date)
@@ -60,6 +59,27 @@ func (h Household) generateLoad(date calendar.Date) dailyLoad {
 		load.addRun(drawBetween(0, 0.5), (0.7+0.35*occupants)*(1+0.2*winterFactor)*drawBetween(0.8, 1.2), 1800)
 	}
 	return load
+}
+
+func (h Household) generateSolarPower(date calendar.Date) dailyLoad {
+	winterFactor := computeWinterFactor(date)
+	daylightHours, noonHour := 12-3.7*winterFactor, 13.5-0.5*winterFactor
+	// All homes share the cloud cover.
+	clearSkyRatio := 0.3 + 0.7*rand.New(rand.NewPCG(uint64(date), 0)).Float64()
+	noonWatts := h.SolarPeakWatts * (0.48 - 0.27*winterFactor) * clearSkyRatio
+
+	var power dailyLoad
+	for index := range power {
+		if hoursFromNoon := math.Abs(float64(index)/2 - noonHour); hoursFromNoon < daylightHours/2 {
+			power[index] = noonWatts * math.Cos(math.Pi*hoursFromNoon/daylightHours)
+		}
+	}
+	return power
+}
+
+// computeWinterFactor returns 1 in mid-January and -1 in mid-July.
+func computeWinterFactor(date calendar.Date) float64 {
+	return math.Cos(2 * math.Pi * float64(date.UTC().YearDay()-15) / 365)
 }
 
 // computeTemperatureAnomaly returns the deviation from the seasonal mean in °C. All homes share it.

@@ -26,6 +26,8 @@ type Household struct {
 	// HeatingWattsPerDegree is the electric heating load per degree outdoors below 15 °C. 0 means none.
 	HeatingWattsPerDegree float64
 	HasWaterHeater        bool
+	// SolarPeakWatts is the rated power of the solar panels. 0 means none.
+	SolarPeakWatts float64
 }
 
 // NewHousehold returns a household whose size and equipment are drawn from seed.
@@ -43,18 +45,25 @@ func NewHousehold(seed uint64) Household {
 	return household
 }
 
-// GenerateIntervals returns the half-hours of dates that end by notAfter, in ascending order.
+// GenerateIntervals is GenerateCurve for the energy drawn from the grid.
 func (h Household) GenerateIntervals(dates calendar.Range, notAfter time.Time, location *time.Location) []reading.Interval {
+	return h.GenerateCurve(reading.DirectionImport, dates, notAfter, location)
+}
+
+// GenerateCurve returns the half-hours of dates that end by notAfter, in ascending order.
+func (h Household) GenerateCurve(
+	direction reading.Direction, dates calendar.Range, notAfter time.Time, location *time.Location,
+) []reading.Interval {
 	intervals := make([]reading.Interval, 0, dates.DayCount()*intervalsPerDay+2)
 	for date := dates.From; date < dates.To; date++ {
-		load := h.generateLoad(date)
+		power := h.generatePower(direction, date)
 		dayEnd := (date + 1).Start(location)
 		for start := date.Start(location); start.Before(dayEnd); start = start.Add(intervalDuration) {
 			if start.Add(intervalDuration).After(notAfter) {
 				return intervals
 			}
 			// A meter reports whole watt-hours.
-			wattHours := math.Round(load[calendar.TimeOfDayOf(start, location)/intervalMinutes] * intervalDuration.Hours())
+			wattHours := math.Round(power[calendar.TimeOfDayOf(start, location)/intervalMinutes] * intervalDuration.Hours())
 			intervals = append(intervals, reading.Interval{
 				Start:    start,
 				Duration: intervalDuration,
@@ -63,4 +72,17 @@ func (h Household) GenerateIntervals(dates calendar.Range, notAfter time.Time, l
 		}
 	}
 	return intervals
+}
+
+func (h Household) generatePower(direction reading.Direction, date calendar.Date) dailyLoad {
+	load, power := h.generateLoad(date), h.generateSolarPower(date)
+	for index, solarWatts := range power {
+		switch direction {
+		case reading.DirectionImport:
+			power[index] = max(load[index]-solarWatts, 0)
+		case reading.DirectionExport:
+			power[index] = max(solarWatts-load[index], 0)
+		}
+	}
+	return power
 }

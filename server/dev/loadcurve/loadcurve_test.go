@@ -8,17 +8,22 @@ import (
 
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/energy"
+	"voltine/server/internal/reading"
 )
 
 var (
-	year2025  = calendar.Range{From: calendar.MustParseDate("2025-01-01"), To: calendar.MustParseDate("2026-01-01")}
+	year2025  = calendar.MustParseRange("2025-01-01", "2026-01-01")
 	endOf2025 = year2025.To.Start(calendar.Paris)
 )
 
-func TestGenerateIntervalsDoesNotDependOnTheRange(t *testing.T) {
-	wholeYear := NewHousehold(1).GenerateIntervals(year2025, endOf2025, calendar.Paris)
+func generateImport(seed uint64, dates calendar.Range, notAfter time.Time) []reading.Interval {
+	return NewHousehold(seed).GenerateIntervals(dates, notAfter, calendar.Paris)
+}
 
-	lastDay := NewHousehold(1).GenerateIntervals(calendar.Range{From: year2025.To - 1, To: year2025.To}, endOf2025, calendar.Paris)
+func TestGenerateIntervalsDoesNotDependOnTheRange(t *testing.T) {
+	wholeYear := generateImport(1, year2025, endOf2025)
+
+	lastDay := generateImport(1, calendar.Range{From: year2025.To - 1, To: year2025.To}, endOf2025)
 
 	assert.Equal(t, wholeYear[len(wholeYear)-48:], lastDay)
 }
@@ -26,13 +31,13 @@ func TestGenerateIntervalsDoesNotDependOnTheRange(t *testing.T) {
 func TestGenerateIntervalsOmitsTheUnfinishedHalfHour(t *testing.T) {
 	notAfter := year2025.From.Start(calendar.Paris).Add(100 * time.Minute)
 
-	assert.Len(t, NewHousehold(1).GenerateIntervals(year2025, notAfter, calendar.Paris), 3)
+	assert.Len(t, generateImport(1, year2025, notAfter), 3)
 }
 
 func TestGeneratedHouseholdsUseBetween1And12MegawattHoursAYear(t *testing.T) {
 	for seed := range uint64(10) {
 		var total energy.MilliwattHours
-		for _, interval := range NewHousehold(seed).GenerateIntervals(year2025, endOf2025, calendar.Paris) {
+		for _, interval := range generateImport(seed, year2025, endOf2025) {
 			total += interval.Energy
 		}
 

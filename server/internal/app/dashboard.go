@@ -1,3 +1,10 @@
 package app
 
-func (a *App) wireDashboard() {}
+import (
+	"voltine/server/internal/dashboard"
+	"voltine/server/internal/httpapi"
+)
+
+func (a *App) wireDashboard() {
+	a.handlers.DashboardHandler = httpapi.DashboardHandler{Dashboards: dashboard.NewService(a.Store, a.options.Clock, a.Readings)}
+}

@@ -33,6 +33,10 @@ func hasRemainder(days []meterDay) bool {
 	return slices.ContainsFunc(days, func(day meterDay) bool { return day.sumImported().remainder > 0 })
 }
 
+func hasCompleteDay(days []meterDay) bool {
+	return slices.ContainsFunc(days, func(day meterDay) bool { return day.sumImported().isComplete })
+}
+
 // splitRemainder divides remainder as the bands of day divide the load curves of the reference days.
 // Without reference energy it uses the off-peak share of the day's minutes.
 func (e splitEstimator) splitRemainder(day *meterDay, bands tariff.DayBands, remainder energy.MilliwattHours) tariff.Usage {

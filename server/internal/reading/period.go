@@ -66,6 +66,11 @@ func (a accrual) accrueDays(dates calendar.Range) Totals {
 	}
 }
 
+// sumRange returns the totals of dates. measuredDays omit gaps and can extend beyond dates.
+func (a accrual) sumRange(measuredDays []Day, dates calendar.Range) Totals {
+	return a.accrueDays(dates).Add(SumDays(measuredDays, dates))
+}
+
 // fillDays returns one Day per date of dates. measuredDays are in ascending order and omit gaps.
 func (a accrual) fillDays(measuredDays []Day, dates calendar.Range) []Day {
 	days := make([]Day, dates.DayCount())

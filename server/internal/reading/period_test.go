@@ -10,22 +10,18 @@ import (
 	"voltine/server/internal/tariff"
 )
 
-func newRange(from, to string) calendar.Range {
-	return calendar.Range{From: calendar.MustParseDate(from), To: calendar.MustParseDate(to)}
-}
-
 func TestGetPreviousRange(t *testing.T) {
 	wednesday := newAccrual(nightHistory, calendar.Paris, calendar.MustParseDate("2027-03-31").At(12*60, calendar.Paris))
 	for name, testCase := range map[string]struct {
 		granularity     Granularity
 		dates, expected calendar.Range
 	}{
-		"day":               {GranularityHour, newRange("2027-03-01", "2027-03-02"), newRange("2027-02-28", "2027-03-01")},
-		"finished week":     {GranularityDay, newRange("2027-03-08", "2027-03-15"), newRange("2027-03-01", "2027-03-08")},
-		"week in progress":  {GranularityDay, newRange("2027-03-29", "2027-04-05"), newRange("2027-03-22", "2027-03-25")},
-		"finished month":    {GranularityDay, newRange("2027-02-01", "2027-03-01"), newRange("2027-01-01", "2027-02-01")},
-		"month in progress": {GranularityDay, newRange("2027-03-01", "2027-04-01"), newRange("2027-02-01", "2027-03-01")},
-		"year in progress":  {GranularityMonth, newRange("2027-01-01", "2028-01-01"), newRange("2026-01-01", "2026-04-01")},
+		"day":               {GranularityHour, calendar.MustParseRange("2027-03-01", "2027-03-02"), calendar.MustParseRange("2027-02-28", "2027-03-01")},
+		"finished week":     {GranularityDay, calendar.MustParseRange("2027-03-08", "2027-03-15"), calendar.MustParseRange("2027-03-01", "2027-03-08")},
+		"week in progress":  {GranularityDay, calendar.MustParseRange("2027-03-29", "2027-04-05"), calendar.MustParseRange("2027-03-22", "2027-03-25")},
+		"finished month":    {GranularityDay, calendar.MustParseRange("2027-02-01", "2027-03-01"), calendar.MustParseRange("2027-01-01", "2027-02-01")},
+		"month in progress": {GranularityDay, calendar.MustParseRange("2027-03-01", "2027-04-01"), calendar.MustParseRange("2027-02-01", "2027-03-01")},
+		"year in progress":  {GranularityMonth, calendar.MustParseRange("2027-01-01", "2028-01-01"), calendar.MustParseRange("2026-01-01", "2026-04-01")},
 	} {
 		assert.Equal(t, testCase.expected, wednesday.getPreviousRange(testCase.dates, testCase.granularity), name)
 	}

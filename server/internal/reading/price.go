@@ -79,7 +79,8 @@ func priceDays(days []meterDay, history tariff.History) []Day {
 			totals.IsSplitEstimated = version.Kind == tariff.KindPeakOffpeak
 		}
 		totals.applyTariff(&version.Tariff, history.IsEstimatedOn(day.date))
-		pricedDays[index] = Day{Date: day.date, Totals: totals}
+		link := day.linkImported.sumDay(day.minuteCount)
+		pricedDays[index] = Day{Date: day.date, Totals: totals, link: linkTotals{link.total, link.coveredMinutes}}
 	}
 	return pricedDays
 }

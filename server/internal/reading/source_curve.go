@@ -108,6 +108,27 @@ func (b curveBuilder) addIntervals(batch Batch) error {
 	return nil
 }
 
+// overlayCurves applies updates to stored. It returns all resulting curves, sorted, and those that changed.
+func overlayCurves(stored, updates []sourceCurve) (all, changed []sourceCurve) {
+	all = slices.Grow(slices.Clone(stored), len(updates))
+	indexesByKey := make(map[curveKey]int, len(stored))
+	for index, curve := range stored {
+		indexesByKey[curve.curveKey] = index
+	}
+	for _, update := range updates {
+		index, isStored := indexesByKey[update.curveKey]
+		if !isStored {
+			all, changed = append(all, update), append(changed, update)
+			continue
+		}
+		if all[index].curve = stored[index].overlay(update.curve); !all[index].equal(stored[index].curve) {
+			changed = append(changed, all[index])
+		}
+	}
+	sortCurves(all)
+	return all, changed
+}
+
 // ungroupCurves is the inverse of groupBatches: it returns one batch per source and direction.
 func ungroupCurves(curves []sourceCurve) []Batch {
 	var batches []Batch

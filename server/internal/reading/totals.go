@@ -98,6 +98,13 @@ type Hour struct {
 type Day struct {
 	Date calendar.Date
 	Totals
+	link linkTotals
+}
+
+// linkTotals is what the meter link alone reports. It is stored for the peer groups.
+type linkTotals struct {
+	imported       energy.MilliwattHours
+	coveredMinutes int
 }
 
 // SumDays returns the totals of the days that are in dates.

@@ -12,10 +12,6 @@ import (
 	"voltine/server/internal/money"
 )
 
-func newRange(from, to string) calendar.Range {
-	return calendar.Range{From: calendar.MustParseDate(from), To: calendar.MustParseDate(to)}
-}
-
 func newStandingChargeVersion(validFrom, monthlyEuros string) Version {
 	return Version{
 		ValidFrom: calendar.MustParseDate(validFrom),
@@ -76,13 +72,13 @@ func TestStandingChargeOfAWholeMonthIsTheMonthlyCharge(t *testing.T) {
 func TestStandingChargeAccruesOverTheRealLengthOfTheMonth(t *testing.T) {
 	history := History{newStandingChargeVersion("2024-01-01", "14.50")}
 
-	assert.Equal(t, 5*money.Euro, history.AccrueStandingCharge(newRange("2024-02-01", "2024-02-11")))
+	assert.Equal(t, 5*money.Euro, history.AccrueStandingCharge(calendar.MustParseRange("2024-02-01", "2024-02-11")))
 }
 
 func TestStandingChargeChangesOnTheFirstDayOfAVersion(t *testing.T) {
 	history := History{newStandingChargeVersion("2026-01-01", "12"), newStandingChargeVersion("2026-04-11", "18")}
 
-	assert.Equal(t, (4+12)*money.Euro, history.AccrueStandingCharge(newRange("2026-04-01", "2026-05-01")))
+	assert.Equal(t, (4+12)*money.Euro, history.AccrueStandingCharge(calendar.MustParseRange("2026-04-01", "2026-05-01")))
 }
 
 func TestStandingChargeIsAdditiveOverAdjacentRanges(t *testing.T) {

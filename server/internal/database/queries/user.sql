@@ -15,4 +15,6 @@ WHERE id = @id
 RETURNING *;
 
 -- name: GetOnboardingProgress :one
-SELECT EXISTS (SELECT FROM homes WHERE homes.user_id = $1) AS has_home, true AS has_tariff;
+SELECT
+    EXISTS (SELECT FROM homes WHERE homes.user_id = $1) AS has_home,
+    EXISTS (SELECT FROM homes JOIN tariff_versions ON home_id = homes.id WHERE homes.user_id = $1) AS has_tariff;

@@ -1,0 +1,82 @@
+package reading
+
+import (
+	"context"
+	"fmt"
+	"maps"
+	"slices"
+
+	"voltine/server/internal/calendar"
+	"voltine/server/internal/database"
+	"voltine/server/internal/home"
+	"voltine/server/internal/tariff"
+)
+
+func loadMeterDays(ctx context.Context, queries *database.Queries, ref home.Ref, dates calendar.Range) ([]meterDay, error) {
+	curves, err := loadCurves(ctx, queries, ref.ID, dates)
+	return mergeSources(curves, ref.Location), err
+}
+
+// deriveTotals makes the stored totals of dates equal the price of days, and returns the dates that changed.
+// It is the only writer of daily_totals and monthly_totals.
+func deriveTotals(
+	ctx context.Context, queries *database.Queries, ref home.Ref, dates calendar.Range, days []meterDay,
+) ([]calendar.Date, error) {
+	history, err := tariff.LoadHistory(ctx, queries, ref.ID)
+	if err != nil {
+		return nil, err
+	}
+	storedDays, err := loadDailyTotals(ctx, queries, ref.ID, dates)
+	if err != nil {
+		return nil, err
+	}
+	changedDates, changedDays := diffDays(storedDays, priceDays(days, history))
+	if len(changedDates) == 0 {
+		return nil, nil
+	}
+	return changedDates, replaceTotals(ctx, queries, ref.ID, changedDates, changedDays)
+}
+
+// deriveAllTotals is deriveTotals for the home's whole history.
+func deriveAllTotals(ctx context.Context, queries *database.Queries, ref home.Ref) ([]calendar.Date, error) {
+	days, err := loadMeterDays(ctx, queries, ref, AllDates)
+	if err != nil {
+		return nil, err
+	}
+	return deriveTotals(ctx, queries, ref, AllDates, days)
+}
+
+// deriveIngestedTotals is deriveTotals, extended to the whole history if estimates tie days to other dates:
+// a remainder needs reference days, and a complete day can be a reference day.
+func deriveIngestedTotals(
+	ctx context.Context, queries *database.Queries, ref home.Ref, dates calendar.Range, days []meterDay,
+) ([]calendar.Date, error) {
+	involvesEstimate := hasRemainder(days)
+	if !involvesEstimate && hasCompleteDay(days) {
+		var err error
+		if involvesEstimate, err = queries.HasSplitEstimate(ctx, ref.ID); err != nil {
+			return nil, fmt.Errorf("find estimated days of home %s: %w", ref.ID, err)
+		}
+	}
+	if involvesEstimate {
+		return deriveAllTotals(ctx, queries, ref)
+	}
+	return deriveTotals(ctx, queries, ref, dates, days)
+}
+
+// diffDays returns the dates on which stored and derived differ, in ascending order, and their derived days.
+func diffDays(stored, derived []Day) (changedDates []calendar.Date, changedDays []Day) {
+	unmatchedDays := make(map[calendar.Date]*Day, len(stored))
+	for index := range stored {
+		unmatchedDays[stored[index].Date] = &stored[index]
+	}
+	for _, day := range derived {
+		if storedDay := unmatchedDays[day.Date]; storedDay == nil || *storedDay != day {
+			changedDates, changedDays = append(changedDates, day.Date), append(changedDays, day)
+		}
+		delete(unmatchedDays, day.Date)
+	}
+	changedDates = slices.AppendSeq(changedDates, maps.Keys(unmatchedDays))
+	slices.Sort(changedDates)
+	return changedDates, changedDays
+}

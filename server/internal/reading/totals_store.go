@@ -1,0 +1,108 @@
+package reading
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"voltine/server/internal/calendar"
+	"voltine/server/internal/database"
+	"voltine/server/internal/energy"
+	"voltine/server/internal/money"
+	"voltine/server/internal/tariff"
+)
+
+// loadDailyTotals returns the stored days of dates in ascending order. A gap has no row.
+func loadDailyTotals(ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates calendar.Range) ([]Day, error) {
+	rows, err := queries.ListDailyTotals(ctx, database.ListDailyTotalsParams{
+		HomeID: homeID, FromDate: dates.From, ToDate: dates.To,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list daily totals of home %s from %s to %s: %w", homeID, dates.From, dates.To, err)
+	}
+	return decodeTotals(rows), nil
+}
+
+// loadMonthlyTotals is loadDailyTotals with the days of each month summed into its 1st.
+func loadMonthlyTotals(ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates calendar.Range) ([]Day, error) {
+	rows, err := queries.ListMonthlyTotals(ctx, database.ListMonthlyTotalsParams{
+		HomeID: homeID, FromDate: dates.From, ToDate: dates.To,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list monthly totals of home %s from %s to %s: %w", homeID, dates.From, dates.To, err)
+	}
+	return decodeTotals(rows), nil
+}
+
+// replaceTotals replaces the rows of dates, which are in ascending order, with days, and sums their months again.
+func replaceTotals(ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates []calendar.Date, days []Day) error {
+	rows := make([]database.InsertDailyTotalsParams, len(days))
+	for index, day := range days {
+		rows[index] = encodeTotals(homeID, day)
+	}
+	if err := queries.DeleteDailyTotals(ctx, database.DeleteDailyTotalsParams{HomeID: homeID, Dates: dates}); err != nil {
+		return fmt.Errorf("delete daily totals of home %s: %w", homeID, err)
+	}
+	if _, err := queries.InsertDailyTotals(ctx, rows); err != nil {
+		return fmt.Errorf("insert %d daily totals for home %s: %w", len(rows), homeID, err)
+	}
+
+	months := database.DeleteMonthlyTotalsParams{
+		HomeID: homeID, FromDate: dates[0].Month().FirstDate(), ToDate: dates[len(dates)-1].Month().Range().To,
+	}
+	if err := queries.DeleteMonthlyTotals(ctx, months); err != nil {
+		return fmt.Errorf("delete monthly totals of home %s: %w", homeID, err)
+	}
+	if err := queries.InsertMonthlyTotals(ctx, database.InsertMonthlyTotalsParams(months)); err != nil {
+		return fmt.Errorf("insert monthly totals for home %s: %w", homeID, err)
+	}
+	return nil
+}
+
+func decodeTotals[Row database.ListDailyTotalsRow | database.ListMonthlyTotalsRow](rows []Row) []Day {
+	days := make([]Day, len(rows))
+	for index := range rows {
+		row := database.ListDailyTotalsRow(rows[index])
+		days[index] = Day{
+			Date: row.Date,
+			link: linkTotals{imported: energy.MilliwattHours(row.LinkImportedMwh), coveredMinutes: row.LinkCoveredMinutes},
+			Totals: Totals{
+				Usage: tariff.Usage{
+					Total: energy.MilliwattHours(row.ImportedMwh), Offpeak: energy.MilliwattHours(row.OffpeakMwh),
+				},
+				Cost:             tariff.Cost{Peak: money.Amount(row.PeakCostPicoeur), Offpeak: money.Amount(row.OffpeakCostPicoeur)},
+				BaseEnergy:       energy.MilliwattHours(row.BaseMwh),
+				BaseCost:         money.Amount(row.BaseCostPicoeur),
+				Exported:         decodeMeasurement(row.ExportedMwh),
+				Produced:         decodeMeasurement(row.ProducedMwh),
+				SelfConsumed:     decodeMeasurement(row.SelfConsumedMwh),
+				CoveredMinutes:   row.CoveredMinutes,
+				IsSplitEstimated: row.IsSplitEstimated,
+				IsPriceEstimated: row.IsPriceEstimated,
+			},
+		}
+	}
+	return days
+}
+
+func encodeTotals(homeID uuid.UUID, day Day) database.InsertDailyTotalsParams {
+	return database.InsertDailyTotalsParams{
+		HomeID:             homeID,
+		Date:               day.Date,
+		CoveredMinutes:     day.CoveredMinutes,
+		ImportedMwh:        int64(day.Usage.Total),
+		OffpeakMwh:         int64(day.Usage.Offpeak),
+		BaseMwh:            int64(day.BaseEnergy),
+		PeakCostPicoeur:    int64(day.Cost.Peak),
+		OffpeakCostPicoeur: int64(day.Cost.Offpeak),
+		BaseCostPicoeur:    int64(day.BaseCost),
+		ExportedMwh:        encodeMeasurement(day.Exported),
+		ProducedMwh:        encodeMeasurement(day.Produced),
+		SelfConsumedMwh:    encodeMeasurement(day.SelfConsumed),
+		LinkImportedMwh:    int64(day.link.imported),
+		LinkCoveredMinutes: day.link.coveredMinutes,
+		IsSplitEstimated:   day.IsSplitEstimated,
+		IsPriceEstimated:   day.IsPriceEstimated,
+	}
+}
