@@ -20,9 +20,9 @@ func ConvertTotals(totals Totals) api.Totals {
 	}
 	bill := totals.Bill()
 	return api.Totals{
-		KWhImported:       convertMeasurement(totals.getImported()),
+		KWhImported:       ConvertMeasurement(totals.getImported()),
 		KWhOffpeak:        totals.Usage.Offpeak.KWh(),
-		KWhExported:       convertMeasurement(totals.Exported),
+		KWhExported:       ConvertMeasurement(totals.Exported),
 		EnergyCostEur:     totals.Cost.Total().Euros(),
 		StandingChargeEur: totals.StandingCharge.Euros(),
 		CoverageRatio:     totals.CoverageRatio(),
@@ -69,7 +69,7 @@ func convertPeriods(periods []Period) []api.ConsumptionItem {
 	for index, period := range periods {
 		items[index] = api.ConsumptionItem{
 			Start:             period.Start,
-			KWhImported:       convertMeasurement(period.getImported()),
+			KWhImported:       ConvertMeasurement(period.getImported()),
 			KWhOffpeak:        period.Usage.Offpeak.KWh(),
 			EnergyCostEur:     period.Cost.Total().Euros(),
 			OffpeakCostEur:    period.Cost.Offpeak.Euros(),
@@ -87,8 +87,8 @@ func convertHour(homeID uuid.UUID, hour Hour) api.Reading {
 		Start:           hour.Start,
 		KWhImported:     hour.Usage.Total.KWh(),
 		KWhOffpeak:      hour.Usage.Offpeak.KWh(),
-		KWhExported:     convertMeasurement(hour.Exported),
-		KWhSelfConsumed: convertMeasurement(hour.SelfConsumed),
+		KWhExported:     ConvertMeasurement(hour.Exported),
+		KWhSelfConsumed: ConvertMeasurement(hour.SelfConsumed),
 		Band:            api.Band(hour.Band),
 		CostEur:         hour.Cost.Total().Euros(),
 		CoverageRatio:   hour.CoverageRatio(),
@@ -99,7 +99,8 @@ func (t Totals) getImported() Measurement {
 	return Measurement{Energy: t.Usage.Total, IsMeasured: t.HasReadings()}
 }
 
-func convertMeasurement(measurement Measurement) *decimal.Decimal {
+// ConvertMeasurement returns the energy in kWh, or nil if it was not measured.
+func ConvertMeasurement(measurement Measurement) *decimal.Decimal {
 	if !measurement.IsMeasured {
 		return nil
 	}
