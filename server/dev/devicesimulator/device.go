@@ -129,12 +129,15 @@ func NewMeterReader(id, name string) Device {
 
 // ListTypicalDevices returns a selection of devices that the protocol supports.
 func ListTypicalDevices(protocol gateway.Protocol) []Device {
+	offlineRadiator := NewRadiator("0x0000000000000003", "Office radiator")
+	offlineRadiator.ApplyCommand(gateway.Command{Action: gateway.ActionMode, Mode: gateway.ModeFrostProtection})
+	offlineRadiator.IsOffline = true
 	return map[gateway.Protocol][]Device{
 		gateway.ProtocolShelly: {NewWaterHeater("switch:0", "Hot water tank"), NewRelay("switch:1", "Towel rail")},
 		gateway.ProtocolZigbee2MQTT: {
 			NewThermostat("0x0000000000000001", "Living room"),
 			NewRadiator("0x0000000000000002", "Bedroom radiator"),
-			NewRadiator("0x0000000000000003", "Office radiator"),
+			offlineRadiator,
 			NewRelay("0x0000000000000004", "Washing machine"),
 			NewMeterReader("0x0000000000000005", "Linky"),
 		},

@@ -120,11 +120,14 @@ func (g *Gateway) SetSilent(gatewayID string, isSilent bool) {
 	g.findDevice(gatewayID).IsSilent = isSilent
 }
 
-// AdvanceTime lets each reachable device use energy for duration, and publishes its state.
-func (g *Gateway) AdvanceTime(duration time.Duration) {
+// AdvanceTime lets each reachable device use or produce energy for duration, and publishes its state.
+func (g *Gateway) AdvanceTime(duration time.Duration, solarPowerW int) {
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
 	for _, device := range g.devices {
+		if device.Type == gateway.TypeSolar {
+			device.State.PowerW = &solarPowerW
+		}
 		if g.isOnline && !device.IsOffline && !device.IsSilent {
 			device.advanceIndex(duration)
 			g.publishMessages(g.dialect.encodeState(device)...)

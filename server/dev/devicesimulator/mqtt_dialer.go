@@ -1,6 +1,7 @@
 package devicesimulator
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"net/url"
@@ -21,6 +22,8 @@ const (
 // MQTTDialer connects simulated gateways to a real broker.
 type MQTTDialer struct {
 	URL *url.URL
+	// Account, if set, signs in instead of each gateway's own credential.
+	Account Credential
 }
 
 // Dial implements Dialer. The link reconnects until it is closed.
@@ -29,10 +32,11 @@ func (d MQTTDialer) Dial(ctx context.Context, credential Credential, peer Peer) 
 	connected := make(chan struct{})
 	signalConnected := sync.OnceFunc(func() { close(connected) })
 	subscription := paho.SubscribeOptions{Topic: gateway.FormatTopicPrefix(credential.Username) + "/#", NoLocal: true}
+	account := cmp.Or(d.Account, credential)
 	configuration := autopaho.ClientConfig{
 		ServerUrls:       []*url.URL{d.URL},
-		ConnectUsername:  credential.Username,
-		ConnectPassword:  []byte(credential.Password),
+		ConnectUsername:  account.Username,
+		ConnectPassword:  []byte(account.Password),
 		KeepAlive:        60,
 		ReconnectBackoff: autopaho.NewConstantBackoff(reconnectDelay),
 		OnConnectionUp: func(connection *autopaho.ConnectionManager, _ *paho.Connack) {
@@ -44,7 +48,7 @@ func (d MQTTDialer) Dial(ctx context.Context, credential Credential, peer Peer) 
 			}()
 		},
 	}
-	configuration.ClientID = credential.Username
+	configuration.ClientID = "simulator-" + credential.Username
 	configuration.OnPublishReceived = append(configuration.OnPublishReceived, func(received paho.PublishReceived) (bool, error) {
 		username, topic, _ := gateway.SplitFullTopic(received.Packet.Topic)
 		peer.HandleMessage(gateway.Message{Username: username, Topic: topic, Payload: received.Packet.Payload})

@@ -40,6 +40,10 @@ type Device struct {
 	State     gateway.State
 	CreatedAt time.Time
 	UpdatedAt time.Time
+
+	descriptor gateway.Descriptor
+	protocol   gateway.Protocol
+	username   string
 }
 
 // ValidateCommand returns a validation error unless the device's capabilities allow command.

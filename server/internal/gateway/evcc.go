@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"voltine/server/internal/energy"
+	"voltine/server/internal/meterindex"
 )
 
 const (
@@ -61,7 +62,8 @@ func (a evccAdapter) DecodeMessage(message Message, announced []Descriptor) (Rep
 	}
 	report := Report{Updates: []Update{update}}
 	// A site without panels or a battery also publishes a battery mode and zeros.
-	if value != "" && value != "0" && !strings.HasPrefix(message.Topic, "site/batteryMode") {
+	isSiteDefault := strings.HasPrefix(message.Topic, "site/batteryMode") || strings.HasPrefix(message.Topic, "site/") && value == "0"
+	if value != "" && !isSiteDefault {
 		report.Announced = []Descriptor{device}
 	}
 	return report, nil
@@ -110,7 +112,7 @@ func decodeEvccSite(topic, value string) Update {
 }
 
 // parseEvccIndex returns nil for 0, which evcc publishes for a meter that measures power only.
-func parseEvccIndex(kWh string) *Index {
+func parseEvccIndex(kWh string) *meterindex.Index {
 	if kWh == "0" {
 		return nil
 	}

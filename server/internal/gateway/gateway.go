@@ -5,7 +5,7 @@ package gateway
 import (
 	"strings"
 
-	"voltine/server/internal/energy"
+	"voltine/server/internal/meterindex"
 )
 
 // Protocol names a device family.
@@ -100,18 +100,11 @@ type Update struct {
 	GatewayID string
 	Available *bool
 	State     State
-	Index     *Index
+	Index     *meterindex.Index
 	// CommandID is the command that the update answers, or 0 if it names none.
 	CommandID int32
 	// IsRejection means that the device refused the command CommandID.
 	IsRejection bool
 	// ConfirmsState means that the device handled a command and does not repeat an unchanged state.
 	ConfirmsState bool
-}
-
-// Index is a value of a cumulative energy counter.
-type Index struct {
-	Total energy.MilliwattHours
-	// SerialNumber identifies the meter, or is empty.
-	SerialNumber string
 }

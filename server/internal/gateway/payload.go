@@ -10,6 +10,7 @@ import (
 	"unicode"
 
 	"voltine/server/internal/energy"
+	"voltine/server/internal/meterindex"
 )
 
 const (
@@ -40,11 +41,11 @@ func convertPercentage(percentage *float64) *int { return roundToInt(filterRange
 
 func convertTemperature(celsius *float64) *float64 { return filterRange(celsius, -50, 150) }
 
-func convertIndex(total *float64, unit energy.MilliwattHours, serialNumber string) *Index {
+func convertIndex(total *float64, unit energy.MilliwattHours, serialNumber string) *meterindex.Index {
 	if filterRange(total, 0, float64(maxIndex/unit)) == nil {
 		return nil
 	}
-	return &Index{
+	return &meterindex.Index{
 		Total:        energy.MilliwattHours(math.Round(*total * float64(unit))),
 		SerialNumber: sanitizeName(serialNumber, ""),
 	}

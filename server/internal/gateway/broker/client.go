@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/url"
+	"slices"
 	"sync/atomic"
 	"time"
 
@@ -34,6 +35,15 @@ type Settings struct {
 	URL      *url.URL
 	Username string
 	Password string
+}
+
+// ParseSettings validates the value of MQTT_URL. Its error omits the value, which can hold a password.
+func ParseSettings(rawURL, username, password string) (Settings, error) {
+	parsed, err := url.Parse(rawURL)
+	if err != nil || parsed.Port() == "" || !slices.Contains([]string{"mqtt", "mqtts", "tcp", "tls"}, parsed.Scheme) {
+		return Settings{}, errors.New("MQTT_URL must have the form mqtt://host:port or mqtts://host:port")
+	}
+	return Settings{URL: parsed, Username: username, Password: password}, nil
 }
 
 // Client publishes to devices, subscribes to them and manages their credentials.
