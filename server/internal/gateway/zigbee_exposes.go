@@ -1,6 +1,7 @@
 package gateway
 
 import (
+	"bytes"
 	"cmp"
 	"encoding/json"
 	"fmt"
@@ -75,7 +76,9 @@ type zigbeeExpose struct {
 
 func decodeZigbeeInventory(message Message, announced []Descriptor) (Report, error) {
 	var devices []zigbeeDevice
-	if err := json.Unmarshal(message.Payload, &devices); err != nil {
+	// Names and properties are stored as they are, and PostgreSQL cannot store NUL.
+	payload := bytes.ReplaceAll(message.Payload, []byte(`\u0000`), []byte(`\u0001`))
+	if err := json.Unmarshal(payload, &devices); err != nil {
 		return Report{}, fmt.Errorf("decode Zigbee2MQTT inventory: %w", err)
 	}
 	report := Report{IsInventory: devices != nil}

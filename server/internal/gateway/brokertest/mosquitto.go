@@ -102,6 +102,13 @@ func (m *Mosquitto) Pause() {
 // Resume continues a paused broker.
 func (m *Mosquitto) Resume() { require.NoError(m.t, m.process.Process.Signal(syscall.SIGCONT)) }
 
+// HasUser reports whether the broker's saved state has a client or a role named username.
+func (m *Mosquitto) HasUser(username string) bool {
+	state, err := os.ReadFile(m.getPath("security.json"))
+	require.NoError(m.t, err)
+	return strings.Contains(string(state), `"`+username+`"`)
+}
+
 func (m *Mosquitto) getPath(fileName string) string { return filepath.Join(m.directory, fileName) }
 
 func (m *Mosquitto) startProcess() error {
