@@ -9,7 +9,6 @@ import (
 
 	"voltine/server/dev/devicesimulator"
 	"voltine/server/dev/localservice"
-	"voltine/server/internal/calendar"
 	"voltine/server/internal/device"
 	"voltine/server/internal/gateway"
 	"voltine/server/internal/gateway/broker"
@@ -90,9 +89,9 @@ func (b *simulatingBroker) runGateways(ctx context.Context) error {
 		case <-ctx.Done():
 			return nil
 		case <-time.After(deviceReportPeriod):
-			solarPowerW := getSolarPowerW(b.environment.clock.Now().In(calendar.Paris))
+			solarPowerW := generateSolarPowerW(b.environment.clock.Now())
 			for _, simulator := range b.fleet.ListGateways() {
-				simulator.AdvanceTime(deviceReportPeriod, int(solarPowerW))
+				simulator.AdvanceTime(deviceReportPeriod, solarPowerW)
 			}
 		}
 	}
