@@ -17,6 +17,9 @@ type Service struct {
 	jwtSecret        []byte
 	tokenParser      *jwt.Parser
 	passwordHashCost int
+
+	deletionListeners []DeletionListener
+	purgeListeners    []PurgeListener
 }
 
 // NewService returns a service that signs tokens with jwtSecret and hashes with the bcrypt cost passwordHashCost.

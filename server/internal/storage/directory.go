@@ -17,16 +17,14 @@ type Directory struct {
 	path string
 }
 
-// NewDirectory creates the directory at path if it is absent.
-func NewDirectory(path string) (*Directory, error) {
-	if err := os.MkdirAll(path, 0o700); err != nil {
-		return nil, fmt.Errorf("create storage directory: %w", err)
-	}
-	return &Directory{path: path}, nil
-}
+// NewDirectory returns the store at path. The first write creates the directory.
+func NewDirectory(path string) *Directory { return &Directory{path: path} }
 
 // WriteFile stores content under name, readable by the server's user only.
 func (d *Directory) WriteFile(_ context.Context, name string, content []byte) error {
+	if err := os.MkdirAll(d.path, 0o700); err != nil {
+		return fmt.Errorf("create storage directory: %w", err)
+	}
 	return os.WriteFile(d.resolvePath(name), content, 0o600)
 }
 

@@ -25,9 +25,7 @@ type fileStore interface {
 
 func runOnEachStore(t *testing.T, test func(t *testing.T, store fileStore)) {
 	t.Run("directory", func(t *testing.T) {
-		directory, err := storage.NewDirectory(t.TempDir() + "/exports")
-		require.NoError(t, err)
-		test(t, directory)
+		test(t, storage.NewDirectory(t.TempDir()+"/exports"))
 	})
 	t.Run("bucket", func(t *testing.T) {
 		backend := s3mem.New()

@@ -17,7 +17,10 @@ WHERE sessions.id = $1;
 DELETE FROM sessions WHERE id = $1;
 
 -- name: ListSessionIDs :many
-SELECT id FROM sessions WHERE user_id = $1;
+SELECT id FROM sessions WHERE user_id = $1 ORDER BY id;
+
+-- name: LockSession :one
+SELECT id FROM sessions WHERE id = $1 FOR NO KEY UPDATE;
 
 -- name: ListExpiredSessionIDs :many
 SELECT id FROM sessions WHERE expires_at <= @now;
