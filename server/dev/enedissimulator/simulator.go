@@ -9,6 +9,7 @@ import (
 	"sync"
 	"time"
 
+	"github.com/go-redis/redis_rate/v10"
 	"github.com/jonboulle/clockwork"
 
 	"voltine/server/internal/calendar"
@@ -118,4 +119,12 @@ func (s *Simulator) ListCalls() []Call {
 
 func (s *Simulator) getToday() calendar.Date {
 	return calendar.DateOf(s.options.Clock.Now(), calendar.Paris)
+}
+
+// NewUnlimitedClientConfig is NewClientConfig for a simulator with Options.IsUnlimited.
+func NewUnlimitedClientConfig(baseURL string) enedis.Config {
+	config := NewClientConfig(baseURL)
+	unlimited := redis_rate.Limit{Burst: 10_000, Rate: 1000, Period: time.Second}
+	config.Limits = enedis.Limits{PerSecond: unlimited, PerHour: unlimited}
+	return config
 }

@@ -14,6 +14,8 @@ import (
 	"strings"
 	"sync/atomic"
 	"time"
+
+	"github.com/redis/go-redis/v9"
 )
 
 const (
@@ -29,20 +31,26 @@ type Config struct {
 	ClientSecret string
 	// Timeout bounds one HTTP request. Zero means 20 seconds.
 	Timeout time.Duration
+	// Limits is the application's call quota. Zero means Enedis's standard one.
+	Limits Limits
 }
 
 // Client calls Data Connect within a quota. It is safe for concurrent use, and its errors hold no meter number.
 type Client struct {
 	config     Config
-	quota      *Quota
+	quota      *quota
 	httpClient *http.Client
 	token      atomic.Pointer[accessToken]
 }
 
-// NewClient returns a client that takes every request from quota.
-func NewClient(config Config, quota *Quota) *Client {
+// NewClient returns a client that shares its quota with every other client of the same redisNamespace.
+func NewClient(config Config, redisClient *redis.Client, redisNamespace string) *Client {
 	config.BaseURL = strings.TrimSuffix(config.BaseURL, "/")
-	return &Client{config: config, quota: quota, httpClient: &http.Client{Timeout: cmp.Or(config.Timeout, defaultTimeout)}}
+	return &Client{
+		config:     config,
+		quota:      newQuota(redisClient, redisNamespace, cmp.Or(config.Limits, StandardLimits)),
+		httpClient: &http.Client{Timeout: cmp.Or(config.Timeout, defaultTimeout)},
+	}
 }
 
 // CountRemainingCalls returns the number of calls that the hourly quota allows now.

@@ -19,7 +19,7 @@ type Consent struct {
 
 // BuildAuthorizationURL returns the page on which a holder gives a three-year consent.
 // Enedis then redirects to the URL registered on DataHub, with state and autorisation_id.
-func (c *Client) BuildAuthorizationURL(_ context.Context, state string) string {
+func (c *Client) BuildAuthorizationURL(state string) string {
 	query := url.Values{"client_id": {c.config.ClientID}, "state": {state}, "duration": {"P3Y"}, "response_type": {"code"}}
 	return c.config.AuthorizeURL + "?" + query.Encode()
 }

@@ -17,33 +17,32 @@ const (
 	maxSuspension     = time.Hour
 )
 
-// Limits are the two token buckets of a Quota.
+// Limits are the two token buckets of the call quota.
 type Limits struct {
 	PerSecond redis_rate.Limit
 	PerHour   redis_rate.Limit
 }
 
-// ContractLimits respect 5 calls a second and 1,000 an hour: a bucket admits Burst + Rate calls in one period.
-var ContractLimits = Limits{
+// StandardLimits respect 5 calls a second and 1,000 an hour: a bucket admits Burst + Rate calls in one period.
+var StandardLimits = Limits{
 	PerSecond: redis_rate.Limit{Burst: 1, Rate: 4, Period: time.Second},
 	PerHour:   redis_rate.Limit{Burst: 200, Rate: 800, Period: time.Hour},
 }
 
-// Quota counts the calls of all replicas in Redis. Without Redis it allows none.
-type Quota struct {
+// quota counts the calls of all replicas in Redis. Without Redis it allows none.
+type quota struct {
 	redis     *redis.Client
 	limiter   *redis_rate.Limiter
 	keyPrefix string
 	limits    Limits
 }
 
-// NewQuota returns the quota that every process with the same keyPrefix shares.
-func NewQuota(redisClient *redis.Client, keyPrefix string, limits Limits) *Quota {
-	return &Quota{redis: redisClient, limiter: redis_rate.NewLimiter(redisClient), keyPrefix: keyPrefix + ":enedis:", limits: limits}
+func newQuota(redisClient *redis.Client, namespace string, limits Limits) *quota {
+	return &quota{redis: redisClient, limiter: redis_rate.NewLimiter(redisClient), keyPrefix: namespace + ":enedis:", limits: limits}
 }
 
 // acquireCall waits for the per-second limit. It returns ErrQuotaExceeded rather than wait for the hourly one.
-func (q *Quota) acquireCall(ctx context.Context) error {
+func (q *quota) acquireCall(ctx context.Context) error {
 	hourly, err := q.takeTokens(ctx, "hour", q.limits.PerHour, 1)
 	if err != nil {
 		return err
@@ -64,7 +63,7 @@ func (q *Quota) acquireCall(ctx context.Context) error {
 	}
 }
 
-func (q *Quota) countRemainingCalls(ctx context.Context) (int, error) {
+func (q *quota) countRemainingCalls(ctx context.Context) (int, error) {
 	result, err := q.takeTokens(ctx, "hour", q.limits.PerHour, 0)
 	if err != nil {
 		return 0, err
@@ -73,7 +72,7 @@ func (q *Quota) countRemainingCalls(ctx context.Context) (int, error) {
 }
 
 // takeTokens returns ErrQuotaExceeded while calls are suspended.
-func (q *Quota) takeTokens(ctx context.Context, bucket string, limit redis_rate.Limit, tokenCount int) (*redis_rate.Result, error) {
+func (q *quota) takeTokens(ctx context.Context, bucket string, limit redis_rate.Limit, tokenCount int) (*redis_rate.Result, error) {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
 	suspensionCount, err := q.redis.Exists(ctx, q.keyPrefix+"suspended").Result()
@@ -91,7 +90,7 @@ func (q *Quota) takeTokens(ctx context.Context, bucket string, limit redis_rate.
 }
 
 // suspendCalls stops the calls of every replica for duration.
-func (q *Quota) suspendCalls(ctx context.Context, duration time.Duration) error {
+func (q *quota) suspendCalls(ctx context.Context, duration time.Duration) error {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
 	if err := q.redis.Set(ctx, q.keyPrefix+"suspended", true, duration).Err(); err != nil {
