@@ -15,12 +15,10 @@ const (
 	minSaving = 50 * money.Cent
 )
 
-// Code identifies a rule. It is stored, and is the advice's id in the API.
-type Code string
-
 // Item is one piece of advice, independent of any language.
 type Item struct {
-	Code       Code       `json:"code"`
+	// Code identifies the rule. It is stored, and is the advice's id in the API.
+	Code       string     `json:"code"`
 	Parameters Parameters `json:"parameters,omitzero"`
 	// Saving is per month, in whole cents. It is 0 for general advice.
 	Saving money.Amount `json:"savingPicoeuros,omitzero"`
@@ -31,7 +29,7 @@ func (i Item) IsGeneral() bool { return i.Saving == 0 }
 
 // rule is advice that rests on the home's own figures.
 type rule struct {
-	code Code
+	code string
 	// evaluate returns the evidence and the monthly saving, which is 0 where the rule does not apply.
 	evaluate func(Input) (Parameters, money.Amount)
 	message  message
@@ -70,7 +68,7 @@ func GenerateItems(input Input) []Item {
 
 // SelectItems returns the 3 to 5 items to show, in the order of items. General advice only fills up
 // to three. An item in doneCodes is never displaced, so that new data does not undo the user's progress.
-func SelectItems(items []Item, doneCodes []Code) []Item {
+func SelectItems(items []Item, doneCodes []string) []Item {
 	isDone := func(item Item) bool { return slices.Contains(doneCodes, item.Code) }
 	selectedCount := 0
 	for _, item := range items {

@@ -19,7 +19,7 @@ func TestGenerateItemsRanksOwnAdviceBySavingBeforeGeneralAdvice(t *testing.T) {
 
 	actual := listCodes(GenerateItems(input))
 
-	assert.Equal(t, []Code{"water_heater_peak", "evening_peak", "tank_temperature"}, actual[:3])
+	assert.Equal(t, []string{"water_heater_peak", "evening_peak", "tank_temperature"}, actual[:3])
 }
 
 func TestFrugalHomeGetsThreeItemsWithoutSaving(t *testing.T) {
@@ -29,13 +29,13 @@ func TestFrugalHomeGetsThreeItemsWithoutSaving(t *testing.T) {
 }
 
 func TestSelectItems(t *testing.T) {
-	testCases := map[string]struct{ ownCodes, doneCodes, expected []Code }{
-		"fills up to three with general advice": {[]Code{"a"}, nil, []Code{"a", "x", "y"}},
-		"adds no general advice to three items": {[]Code{"a", "b", "c"}, nil, []Code{"a", "b", "c"}},
-		"keeps the five largest savings":        {[]Code{"a", "b", "c", "d", "e", "f"}, nil, []Code{"a", "b", "c", "d", "e"}},
-		"keeps a done item that ranks sixth":    {[]Code{"a", "b", "c", "d", "e", "f"}, []Code{"f"}, []Code{"a", "b", "c", "d", "f"}},
-		"keeps done general advice":             {[]Code{"a", "b"}, []Code{"z"}, []Code{"a", "b", "z"}},
-		"omits a done item that became untrue":  {[]Code{"a", "b", "c"}, []Code{"d"}, []Code{"a", "b", "c"}},
+	testCases := map[string]struct{ ownCodes, doneCodes, expected []string }{
+		"fills up to three with general advice": {[]string{"a"}, nil, []string{"a", "x", "y"}},
+		"adds no general advice to three items": {[]string{"a", "b", "c"}, nil, []string{"a", "b", "c"}},
+		"keeps the five largest savings":        {[]string{"a", "b", "c", "d", "e", "f"}, nil, []string{"a", "b", "c", "d", "e"}},
+		"keeps a done item that ranks sixth":    {[]string{"a", "b", "c", "d", "e", "f"}, []string{"f"}, []string{"a", "b", "c", "d", "f"}},
+		"keeps done general advice":             {[]string{"a", "b"}, []string{"z"}, []string{"a", "b", "z"}},
+		"omits a done item that became untrue":  {[]string{"a", "b", "c"}, []string{"d"}, []string{"a", "b", "c"}},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {

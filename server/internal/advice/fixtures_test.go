@@ -31,15 +31,15 @@ func newInput(monthText string, prices tariff.Tariff, load analysistest.Load) In
 	}
 }
 
-func listCodes(items []Item) []Code {
-	codes := make([]Code, len(items))
+func listCodes(items []Item) []string {
+	codes := make([]string, len(items))
 	for index, item := range items {
 		codes[index] = item.Code
 	}
 	return codes
 }
 
-func assertAdvice(t *testing.T, input Input, code Code, expectedText, expectedSavingEur string) {
+func assertAdvice(t *testing.T, input Input, code string, expectedText, expectedSavingEur string) {
 	t.Helper()
 	for _, item := range GenerateItems(input) {
 		if item.Code == code {
@@ -52,7 +52,7 @@ func assertAdvice(t *testing.T, input Input, code Code, expectedText, expectedSa
 	require.Failf(t, "missing advice", "no item has code %s", code)
 }
 
-func assertNoAdvice(t *testing.T, input Input, code Code) {
+func assertNoAdvice(t *testing.T, input Input, code string) {
 	t.Helper()
 	assert.NotContains(t, listCodes(GenerateItems(input)), code)
 }

@@ -2,7 +2,7 @@ package advice
 
 // generalRule is advice that rests on none of the home's figures, and so claims no saving in euros.
 type generalRule struct {
-	code Code
+	code string
 	// isApplicable is nil for advice that suits every home in every month.
 	isApplicable func(Input) bool
 	message      message

@@ -40,7 +40,7 @@ func (i Item) Localize(language locale.Locale) (title, text string) {
 		os.Expand(template, func(name string) string { return i.Parameters.formatField(name, language) })
 }
 
-func findMessage(code Code) message {
+func findMessage(code string) message {
 	for _, rule := range rules {
 		if rule.code == code {
 			return rule.message

@@ -17,6 +17,8 @@ const (
 	maxMissingHourCount = 2
 	// earliestSunriseHour ends the hours in which solar panels cannot hide any load.
 	earliestSunriseHour = 5
+	// maxBatteryHourImport is what a home can still import in an hour while its battery supplies it.
+	maxBatteryHourImport = 40 * energy.WattHour
 )
 
 // Equipment is what supplies a home besides the grid, and so hides load from the meter.
@@ -26,11 +28,8 @@ type Equipment struct {
 }
 
 // EstimateAlwaysOnWatts returns the median of each day's lowest hourly power, which neither a power
-// cut nor a short absence moves. It is unknown below minAlwaysOnDayCount days, and with a battery.
+// cut nor a short absence moves. It is unknown below minAlwaysOnDayCount usable days.
 func EstimateAlwaysOnWatts(hours []reading.Hour, equipment Equipment) (watts int, isKnown bool) {
-	if equipment.HasBattery {
-		return 0, false
-	}
 	endHour := hoursPerDay
 	if equipment.HasSolar {
 		endHour = earliestSunriseHour
@@ -45,8 +44,10 @@ func EstimateAlwaysOnWatts(hours []reading.Hour, equipment Equipment) (watts int
 	}
 	var dailyMinimums []energy.MilliwattHours
 	for _, energies := range energiesByDate {
-		if len(energies) >= endHour-maxMissingHourCount {
-			dailyMinimums = append(dailyMinimums, slices.Min(energies))
+		minimum := slices.Min(energies)
+		isHiddenByBattery := equipment.HasBattery && minimum <= maxBatteryHourImport
+		if len(energies) >= endHour-maxMissingHourCount && !isHiddenByBattery {
+			dailyMinimums = append(dailyMinimums, minimum)
 		}
 	}
 	if len(dailyMinimums) < minAlwaysOnDayCount {

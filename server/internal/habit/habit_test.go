@@ -67,6 +67,7 @@ func TestEstimateAlwaysOnWatts(t *testing.T) {
 		"ignores a power cut":                  {load: usualLoad.WithDates("2027-02-10", "2027-02-10", 0)},
 		"ignores a tank that heats all night":  {load: analysistest.NewConstantLoad(140).WithHours(0, 6, 2200)},
 		"ignores hours hidden by solar panels": {usualLoad.WithHours(9, 17, 0), habit.Equipment{HasSolar: true}},
+		"ignores days supplied by a battery":   {usualLoad.WithDates("2027-02-01", "2027-02-20", 10), habit.Equipment{HasBattery: true}},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
@@ -83,9 +84,9 @@ func TestAlwaysOnLoadIsUnknown(t *testing.T) {
 		load      analysistest.Load
 		equipment habit.Equipment
 	}{
-		"with two days of readings":   {load: load.WithDates("2027-02-03", "2027-02-28", analysistest.Gap)},
-		"when every night is missing": {load: load.WithHours(0, 6, analysistest.Gap)},
-		"behind a battery":            {load, habit.Equipment{HasBattery: true}},
+		"with two days of readings":           {load: load.WithDates("2027-02-03", "2027-02-28", analysistest.Gap)},
+		"when every night is missing":         {load: load.WithHours(0, 6, analysistest.Gap)},
+		"when a battery supplies every night": {load.WithHours(0, 6, 10), habit.Equipment{HasBattery: true}},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {

@@ -17,7 +17,7 @@ const (
 // Distribution is the rounded monthly totals of the other homes of a group. It exposes only
 // statistics, and only from MinPeerCount totals. The zero value is a group that is too small.
 type Distribution struct {
-	totalsKWh []int32
+	totalsKWh []int
 }
 
 // ComputeMedianKWh returns the median total, or nil if the group is too small.
@@ -25,7 +25,7 @@ func (d Distribution) ComputeMedianKWh() *int {
 	if len(d.totalsKWh) < MinPeerCount {
 		return nil
 	}
-	return new(int(statistics.ComputeMedian(d.totalsKWh)))
+	return new(statistics.ComputeMedian(d.totalsKWh))
 }
 
 // ComputePercentile returns the share of peers that use less than total, to the nearest
@@ -49,8 +49,8 @@ func (d Distribution) ComputePercentile(total energy.MilliwattHours) *int {
 	return new(percentileStep * divideRounded(100*lowerCount+50*equalCount, percentileStep*peerCount))
 }
 
-func roundTotalKWh(total energy.MilliwattHours) int32 {
-	return totalStepKWh * int32(divideRounded(total, totalStepKWh*energy.KilowattHour))
+func roundTotalKWh(total energy.MilliwattHours) int {
+	return totalStepKWh * int(divideRounded(total, totalStepKWh*energy.KilowattHour))
 }
 
 // divideRounded divides non-negative integers, rounding half up.

@@ -10,7 +10,7 @@ import (
 )
 
 // newAscendingDistribution returns the totals 100, 110, 120 kWh and so on.
-func newAscendingDistribution(peerCount int32) Distribution {
+func newAscendingDistribution(peerCount int) Distribution {
 	var distribution Distribution
 	for index := range peerCount {
 		distribution.totalsKWh = append(distribution.totalsKWh, 100+10*index)
@@ -30,7 +30,7 @@ func TestTwentyPeersGiveMedian(t *testing.T) {
 }
 
 func TestComputePercentile(t *testing.T) {
-	identicalPeers := Distribution{slices.Repeat([]int32{300}, 20)}
+	identicalPeers := Distribution{slices.Repeat([]int{300}, 20)}
 	testCases := map[string]struct {
 		distribution Distribution
 		kWh          energy.MilliwattHours
