@@ -33,7 +33,7 @@ func validateFields(candidate Schedule, now time.Time, location *time.Location) 
 		fieldErrors["days"] = "required"
 	}
 	if candidate.End == candidate.Start {
-		fieldErrors["end"] = "equals_start"
+		fieldErrors["end"] = "same_as_start"
 	}
 	if candidate.Action == ActionSetpoint && candidate.SetpointC == nil {
 		fieldErrors["setpointC"] = "required"

@@ -66,7 +66,11 @@ func proposeBatteryCharge(m *model, template schedule.Schedule, isValid Schedule
 		if candidate.countPeakMinutes(bands) > 0 {
 			return evaluation{}, false
 		}
-		return evaluation{cost: m.priceLoad(simulateWindow(candidate)).cost}, true
+		var result evaluation
+		for slot, load := range simulateWindow(candidate) {
+			result.cost += m.priceSlot(slot, load)
+		}
+		return result, true
 	})
 	if !found {
 		return Proposal{}, false

@@ -7,8 +7,8 @@ import (
 	"voltine/server/internal/energy"
 )
 
-// MinHoursPerDay is the number of hourly readings from which a day counts as complete: 90 % of a day.
-const MinHoursPerDay = 22
+// minHoursPerDay is the number of hourly readings from which a day counts as complete: 90 % of a day.
+const minHoursPerDay = 22
 
 // hourlyTable holds a value for each wall-clock hour of a range of dates.
 type hourlyTable struct {
@@ -34,7 +34,7 @@ func (t hourlyTable) isDayComplete(dayIndex int) bool {
 			knownCount++
 		}
 	}
-	return knownCount >= MinHoursPerDay
+	return knownCount >= minHoursPerDay
 }
 
 // toSeries divides each hour between its two slots. A gap takes the mean of the same hour on the other days.

@@ -80,9 +80,9 @@ func newShiftEvaluator(m *model, demand series, template schedule.Schedule) *shi
 	for index := range slotCount {
 		slot := index % len(demand)
 		e.cumulativeDemand[index+1] = e.cumulativeDemand[index] + demand[slot]
-		e.cumulativeDemandCost[index+1] = e.cumulativeDemandCost[index] + m.priceSlot(slot, demand[slot]).cost
-		e.cumulativeFullPowerCost[index+1] = e.cumulativeFullPowerCost[index] + m.priceSlot(slot, m.fullPowerEnergy).cost
-		e.cumulativeIdleCost[index+1] = e.cumulativeIdleCost[index] + m.priceSlot(slot, 0).cost
+		e.cumulativeDemandCost[index+1] = e.cumulativeDemandCost[index] + m.priceSlot(slot, demand[slot])
+		e.cumulativeFullPowerCost[index+1] = e.cumulativeFullPowerCost[index] + m.priceSlot(slot, m.fullPowerEnergy)
+		e.cumulativeIdleCost[index+1] = e.cumulativeIdleCost[index] + m.priceSlot(slot, 0)
 	}
 	return e
 }
@@ -118,6 +118,6 @@ func (e *shiftEvaluator) priceRun(previousEnd, start, end int) money.Amount {
 	}
 	return e.cumulativeIdleCost[start] - e.cumulativeIdleCost[previousEnd] +
 		e.cumulativeFullPowerCost[slot] - e.cumulativeFullPowerCost[start] +
-		e.model.priceSlot(slot%len(e.model.load), e.cumulativeDemand[slot+1]-served).cost +
+		e.model.priceSlot(slot%len(e.model.load), e.cumulativeDemand[slot+1]-served) +
 		e.cumulativeDemandCost[end] - e.cumulativeDemandCost[slot+1]
 }

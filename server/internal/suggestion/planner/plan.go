@@ -40,6 +40,11 @@ func Plan(home Home, isEligible ScheduleFilter) []Proposal {
 	return proposals
 }
 
+// CountCompleteDays returns the number of days from which the device's model can be learned.
+func CountCompleteDays(home Home, device Device) int {
+	return len(learnModel(device, newMeterHistory(home, GetHistoryDates(home.getToday()))).dates)
+}
+
 func planDevice(home Home, m *model, isEligible ScheduleFilter) []Proposal {
 	others := slices.Clone(m.device.Schedules)
 	isValid := func(candidate schedule.Schedule) bool {

@@ -11,10 +11,17 @@ import (
 type dayPrices struct {
 	tariff tariff.Tariff
 	bands  tariff.DayBands
+	// importRates holds what billing charges for one kilowatt-hour in each slot.
+	importRates [slotsPerDay]money.Rate
 }
 
 func newDayPrices(prices tariff.Tariff, date calendar.Date) dayPrices {
-	return dayPrices{tariff: prices, bands: prices.BandsOn(date)}
+	day := dayPrices{tariff: prices, bands: prices.BandsOn(date)}
+	for slot := range day.importRates {
+		cost := prices.PriceUsage(day.bands.SplitEnergy(getSlotStart(slot), slotMinutes, energy.KilowattHour))
+		day.importRates[slot] = money.Rate(cost.Total()) / money.Rate(energy.KilowattHour)
+	}
+	return day
 }
 
 // applyTariffOf prices each day of the model as the same weekday under the version and season of reference.
@@ -43,24 +50,31 @@ type bill struct {
 	cost     money.Amount
 }
 
-// priceSlot returns the home's bill for a slot in which the device draws load.
-func (m *model) priceSlot(slot int, load energy.MilliwattHours) bill {
-	prices := &m.prices[slot/slotsPerDay]
-	netImport := m.otherLoad[slot] + load
-	if netImport <= 0 {
-		return bill{cost: -prices.tariff.PriceExport(-netImport)}
-	}
-	imported := prices.bands.SplitEnergy(getSlotStart(slot), slotMinutes, netImport)
-	return bill{imported: imported, cost: prices.tariff.PriceUsage(imported).Total()}
-}
-
+// priceLoad returns the home's bill when the device draws load. Every reported figure comes from here.
 func (m *model) priceLoad(load series) bill {
 	var total bill
-	for slot, value := range load {
-		slotBill := m.priceSlot(slot, value)
-		total = bill{imported: total.imported.Add(slotBill.imported), cost: total.cost + slotBill.cost}
+	for dayIndex := range m.prices {
+		prices, otherLoad := &m.prices[dayIndex], m.otherLoad.getDay(dayIndex)
+		var imported tariff.Usage
+		var exported energy.MilliwattHours
+		for slot, value := range load.getDay(dayIndex) {
+			netImport := otherLoad[slot] + value
+			imported = imported.Add(prices.bands.SplitEnergy(getSlotStart(slot), slotMinutes, max(netImport, 0)))
+			exported += max(-netImport, 0)
+		}
+		total.imported = total.imported.Add(imported)
+		total.cost += prices.tariff.PriceUsage(imported).Total() - prices.tariff.PriceExport(exported)
 	}
 	return total
+}
+
+// priceSlot returns the home's cost for one slot in which the device draws load. The search ranks windows with it.
+func (m *model) priceSlot(slot int, load energy.MilliwattHours) money.Amount {
+	prices, netImport := &m.prices[slot/slotsPerDay], m.otherLoad[slot]+load
+	if netImport < 0 {
+		return prices.tariff.ExportRate.Multiply(netImport)
+	}
+	return prices.importRates[slot%slotsPerDay].Multiply(netImport)
 }
 
 // priceOtherLoad returns the home's bill without the device.
