@@ -21,10 +21,16 @@ func Validate(candidate Schedule, others []Schedule, now time.Time, location *ti
 	if err := validateFields(candidate, now, location); err != nil {
 		return err
 	}
-	if other, found := FindOverlap(candidate, removeExpired(others, now, location)); found && candidate.Enabled {
+	if other, found := findBlockingSchedule(candidate, others, now, location); found {
 		return ErrOverlap.WithDetails(map[string]any{"schedule": other})
 	}
 	return nil
+}
+
+// findBlockingSchedule is FindOverlap among the schedules that will still run.
+func findBlockingSchedule(candidate Schedule, others []Schedule, now time.Time, location *time.Location) (Schedule, bool) {
+	other, found := FindOverlap(candidate, removeExpired(others, now, location))
+	return other, found && candidate.Enabled
 }
 
 func validateFields(candidate Schedule, now time.Time, location *time.Location) error {

@@ -71,13 +71,13 @@ type Home struct {
 // Proposal is a schedule with its predicted effect per month.
 type Proposal struct {
 	// Schedule has the ID of the schedule that it replaces, or else uuid.Nil.
-	Schedule schedule.Schedule
-	Reason   Reason
-	Timeline Timeline
-	Saving   money.Amount
+	Schedule schedule.Schedule `json:"schedule"`
+	Reason   Reason            `json:"reason"`
+	Timeline Timeline          `json:"timeline"`
+	Saving   money.Amount      `json:"savingPicoeuros"`
 	// SavedEnergy is the imported energy that solar surplus replaces.
-	SavedEnergy energy.MilliwattHours
-	MovedEnergy energy.MilliwattHours
+	SavedEnergy energy.MilliwattHours `json:"savedMilliwattHours"`
+	MovedEnergy energy.MilliwattHours `json:"movedMilliwattHours"`
 }
 
 // GetHistoryDates returns the dates from which a model is learned on today.
