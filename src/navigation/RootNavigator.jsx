@@ -43,6 +43,7 @@ function SignedInFlow() {
   const userQuery = useUser();
   // Screens format dates in the home's time zone, so none renders before the home is known.
   const homeQuery = useHome();
+  const isNewSession = useAuthStore((state) => state.initialUser !== null);
   useLocaleSync();
 
   if (userQuery.data === undefined || homeQuery.data === undefined)
@@ -50,6 +51,9 @@ function SignedInFlow() {
 
   const { onboardingStep } = userQuery.data;
   if (onboardingStep !== 'done') {
+    // A cached step can be behind the server's, and the stack reads its first route only once.
+    if (userQuery.isFetching && !userQuery.isFetchedAfterMount && !isNewSession)
+      return <PendingScreen queries={[userQuery]} />;
     return (
       <Flow key="onboarding" routes={ONBOARDING_ROUTES} initialRouteName={ROUTE_NAME_BY_STEP[onboardingStep]}>
         {homeQuery.data && <LiveUpdates />}

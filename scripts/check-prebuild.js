@@ -1,0 +1,45 @@
+/** Generates the iOS and Android projects in a temporary copy of the app, and checks the permissions they declare. */
+const assert = require('node:assert/strict');
+const fs = require('node:fs');
+const path = require('node:path');
+
+const { ROOT_DIRECTORY, createTemporaryDirectory, runExpo } = require('./expoProject');
+
+const PROJECT_FILES = ['package.json', 'app.config.js', 'assets'];
+// Libraries add POST_NOTIFICATIONS and the network-state permissions later, when Gradle merges their manifests.
+const EXPECTED_ANDROID_PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'INTERNET', 'VIBRATE'];
+const EXPECTED_IOS_PERMISSIONS = ['NSLocationWhenInUseUsageDescription'];
+
+const directory = createTemporaryDirectory();
+
+/** Returns the sorted first groups of the matches of `pattern` in the generated file at `filePath`. */
+function listMatches(filePath, pattern) {
+  const content = fs.readFileSync(path.join(directory, filePath), 'utf8');
+  return [...content.matchAll(pattern)].map((match) => match[1]).sort();
+}
+
+for (const name of PROJECT_FILES)
+  fs.cpSync(path.join(ROOT_DIRECTORY, name), path.join(directory, name), { recursive: true });
+fs.symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
+
+// Prebuild only copies Firebase's files, so empty ones are enough.
+const variables = { GOOGLE_SERVICES_JSON: 'google-services.json', GOOGLE_SERVICES_PLIST: 'GoogleService-Info.plist' };
+for (const name of Object.values(variables)) fs.writeFileSync(path.join(directory, name), '');
+
+runExpo(['prebuild', '--no-install'], { directory, variables });
+
+const androidPermissions = listMatches(
+  'android/app/src/main/AndroidManifest.xml',
+  /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*tools:node="remove")/g,
+);
+assert.deepEqual(androidPermissions, EXPECTED_ANDROID_PERMISSIONS);
+
+for (const fileName of [
+  'Info.plist',
+  'Supporting/en.lproj/InfoPlist.strings',
+  'Supporting/fr.lproj/InfoPlist.strings',
+]) {
+  assert.deepEqual(listMatches(`ios/Voltine/${fileName}`, /(NS\w+UsageDescription)/g), EXPECTED_IOS_PERMISSIONS);
+}
+
+console.log('Generated the iOS and Android projects with the expected permissions');
