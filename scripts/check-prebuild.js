@@ -22,9 +22,10 @@ for (const name of PROJECT_FILES)
   fs.cpSync(path.join(ROOT_DIRECTORY, name), path.join(directory, name), { recursive: true });
 fs.symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
 
-// Prebuild only copies Firebase's files, so empty ones are enough.
+// Prebuild needs Firebase's files to exist, and none of their keys.
 const variables = { GOOGLE_SERVICES_JSON: 'google-services.json', GOOGLE_SERVICES_PLIST: 'GoogleService-Info.plist' };
-for (const name of Object.values(variables)) fs.writeFileSync(path.join(directory, name), '');
+fs.writeFileSync(path.join(directory, variables.GOOGLE_SERVICES_JSON), '{}');
+fs.writeFileSync(path.join(directory, variables.GOOGLE_SERVICES_PLIST), '<plist version="1.0"><dict/></plist>');
 
 runExpo(['prebuild', '--no-install'], { directory, variables });
 

@@ -2,11 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, DiscardGuard, Screen } from '@/components/ui';
 
-/**
- * A screen for a form of `useApiForm`, with a pinned submit button. It asks before unsaved edits are lost, unless
- * the edited record is being deleted (`isDeleting`).
- */
-export function FormScreen({ form, header, submitLabel, isDeleting = false, children }) {
+/** A screen for a form of `useApiForm`, with a pinned submit button. It asks before unsaved edits are lost. */
+export function FormScreen({ form, header, submitLabel, children }) {
   const { t } = useTranslation();
   return (
     <Screen
@@ -20,7 +17,7 @@ export function FormScreen({ form, header, submitLabel, isDeleting = false, chil
       }
     >
       {children}
-      {!isDeleting && <DiscardGuard form={form} />}
+      <DiscardGuard form={form} />
     </Screen>
   );
 }

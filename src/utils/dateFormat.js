@@ -4,6 +4,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
 const LOCALES = { en: enGB, fr };
 const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}(-\d{2})?$/;
@@ -19,7 +20,11 @@ export function createDateFormatters({ language, timeZone, clock, t }) {
     return formatInTimeZone(new Date(value), timeZone, pattern, { locale });
   }
 
-  const formatTime = (instant) => formatDate(instant, 'HH:mm');
+  // Applies the offset in UTC: `formatInTimeZone` is an hour off for a time that the phone's own zone skips.
+  function formatTime(instant) {
+    const offsetMs = getTimezoneOffset(formatDate(instant, 'xxx'));
+    return new Date(new Date(instant).getTime() + offsetMs).toISOString().slice(11, 16);
+  }
 
   /** Returns the home's current date as "yyyy-MM-dd". */
   const getToday = () => formatDate(clock.now(), 'yyyy-MM-dd');

@@ -1,9 +1,7 @@
 /** Bottom sheets for forms and confirmations. */
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { Button } from './Button';
@@ -78,13 +76,6 @@ export function BottomSheet({ onClose, isDirty = false, children, ...frameProps 
 
 /** Asks before the user leaves a screen whose `form` has unsaved edits. */
 export function DiscardGuard({ form }) {
-  const navigation = useNavigation();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  // A successful submission leaves the screen before `isSubmitting` turns false.
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
-
-  if (!blockedAction) return null;
-  return <DiscardSheet onConfirm={() => navigation.dispatch(blockedAction)} onClose={() => setBlockedAction(null)} />;
+  const guard = useDiscardGuard(form);
+  return guard.isAsking ? <DiscardSheet onConfirm={guard.leaveScreen} onClose={guard.cancelLeaving} /> : null;
 }

@@ -20,13 +20,14 @@ function ComparisonTariffForm({ header, ownTariff, comparisonTariff, onClose }) 
   const deletion = useDeleteComparisonTariff();
 
   return (
-    <FormScreen form={form} header={header} isDeleting={deletion.isPending}>
+    <FormScreen form={form} header={header}>
       <Banner message={t('comparison.message')} />
       <TariffFields form={form} />
       {comparisonTariff && (
         <DeleteButton
           texts={t('comparison.removal', { returnObjects: true })}
           mutation={deletion}
+          form={form}
           onDeleted={onClose}
         />
       )}

@@ -55,11 +55,16 @@ function TariffEditorForm({ versions, params, onClose }) {
   const deletion = useDeleteTariffVersion(edit.tariff.id);
 
   return (
-    <FormScreen form={form} header={<ScreenHeader title={t(`editor.${edit.mode}`)} />} isDeleting={deletion.isPending}>
+    <FormScreen form={form} header={<ScreenHeader title={t(`editor.${edit.mode}`)} />}>
       <ChangeTypeCard control={form.control} edit={edit} />
       <TariffFields form={form} hasExportRate={home.hasSolar} />
       {isDeletable && (
-        <DeleteButton texts={t('deletion', { returnObjects: true })} mutation={deletion} onDeleted={onClose} />
+        <DeleteButton
+          texts={t('deletion', { returnObjects: true })}
+          mutation={deletion}
+          form={form}
+          onDeleted={onClose}
+        />
       )}
     </FormScreen>
   );
