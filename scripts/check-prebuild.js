@@ -9,6 +9,8 @@ const PROJECT_FILES = ['package.json', 'app.config.js', 'assets'];
 // Libraries add POST_NOTIFICATIONS and the network-state permissions later, when Gradle merges their manifests.
 const EXPECTED_ANDROID_PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'INTERNET', 'VIBRATE'];
 const EXPECTED_IOS_PERMISSIONS = ['NSLocationWhenInUseUsageDescription'];
+// The local-network key is expo-dev-client's, and its build phase removes it from a release build.
+const IOS_PERMISSION_PATTERN = /(NS(?!LocalNetwork)\w+UsageDescription)/g;
 
 const directory = createTemporaryDirectory();
 
@@ -40,7 +42,7 @@ for (const fileName of [
   'Supporting/en.lproj/InfoPlist.strings',
   'Supporting/fr.lproj/InfoPlist.strings',
 ]) {
-  assert.deepEqual(listMatches(`ios/Voltine/${fileName}`, /(NS\w+UsageDescription)/g), EXPECTED_IOS_PERMISSIONS);
+  assert.deepEqual(listMatches(`ios/Voltine/${fileName}`, IOS_PERMISSION_PATTERN), EXPECTED_IOS_PERMISSIONS);
 }
 
 console.log('Generated the iOS and Android projects with the expected permissions');
