@@ -99,6 +99,9 @@ func newDevice(row database.Device, connection database.GatewayConnection, statu
 	if device.State.On == nil && status.descriptor.NeedsRenewal {
 		device.State.On = new(false) // evcc reports a battery's mode only once it has been commanded.
 	}
+	if device.hasInvertedRelay() {
+		device.Capabilities.Metering = false // The relay measures the pilot wire, not the radiator.
+	}
 	if device.State.On != nil && device.hasInvertedRelay() {
 		device.State.On = new(!*device.State.On)
 	}

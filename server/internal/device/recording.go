@@ -97,11 +97,8 @@ func recordReadings(ctx context.Context, queries *database.Queries, previous Dev
 	return queries.UpdateDeviceRecording(ctx, params)
 }
 
-// isMetered is false for a relay on a pilot wire, which measures the wire and not the radiator.
-func (d Device) isMetered() bool { return d.Capabilities.Metering && !d.hasInvertedRelay() }
-
 func (d Device) measureIncrease(increase meterindex.Span) []Reading {
-	if !d.isMetered() {
+	if !d.Capabilities.Metering {
 		return nil
 	}
 	var readings []Reading
@@ -120,7 +117,7 @@ func (d Device) measureTime(span meterindex.Span, hasIndex bool) []Reading {
 	var readings []Reading
 	for _, part := range span.Split(time.Hour) {
 		duration := part.End.Sub(part.Start)
-		hour := Reading{DeviceID: d.ID, Start: part.Start.Truncate(time.Hour), IsMetered: d.isMetered(), ObservedTime: duration}
+		hour := Reading{DeviceID: d.ID, Start: part.Start.Truncate(time.Hour), IsMetered: d.Capabilities.Metering, ObservedTime: duration}
 		if isTrue(d.State.On) {
 			hour.OnTime = duration
 		}

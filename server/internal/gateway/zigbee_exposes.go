@@ -8,6 +8,7 @@ import (
 	"maps"
 	"regexp"
 	"slices"
+	"strings"
 )
 
 // The bits of an expose's access field.
@@ -138,9 +139,7 @@ func describeZigbeeChannel(device zigbeeDevice, endpoint string, exposes []zigbe
 			bindZigbeeControl(&descriptor, expose)
 		}
 	}
-	if descriptor.Capabilities.Setpoint != nil {
-		descriptor.SuggestedType = TypeThermostat
-	} else if index := slices.IndexFunc(exposes, isPilotWireExpose); index >= 0 {
+	if index := slices.IndexFunc(exposes, isPilotWireExpose); index >= 0 {
 		bindZigbeePilotWire(&descriptor, exposes[index])
 	}
 	return descriptor
@@ -175,8 +174,10 @@ func bindZigbeeControl(descriptor *Descriptor, expose zigbeeExpose) {
 			bindZigbeeSwitch(descriptor, expose.Property, "heat", "off")
 		}
 	case "occupied_heating_setpoint", "current_heating_setpoint":
+		deviceRange := SetpointRange{MinC: expose.ValueMin, MaxC: expose.ValueMax, StepC: expose.ValueStep}
+		descriptor.SuggestedType = TypeThermostat
+		descriptor.Capabilities.Setpoint = narrowSetpointRange(deviceRange)
 		descriptor.Zigbee.SetpointProperty = expose.Property
-		descriptor.Capabilities.Setpoint = narrowSetpointRange(SetpointRange{MinC: expose.ValueMin, MaxC: expose.ValueMax, StepC: expose.ValueStep})
 	}
 }
 
@@ -188,7 +189,11 @@ func bindZigbeeSwitch(descriptor *Descriptor, property, onValue, offValue string
 }
 
 func isPilotWireExpose(expose zigbeeExpose) bool {
-	return expose.Access&zigbeeAccessSet != 0 && canSwitchByMode(slices.Collect(maps.Keys(mapPilotWireValues(expose))))
+	modes := slices.Collect(maps.Keys(mapPilotWireValues(expose)))
+	// Radiator valves also have comfort and frost presets, but no lowered comfort.
+	isPilotWire := strings.HasPrefix(expose.Property, "pilot_wire_mode") || expose.Property == "fip_setting" ||
+		expose.Property == "preset" && slices.Contains(modes, ModeComfort1)
+	return isPilotWire && expose.Access&zigbeeAccessSet != 0 && canSwitchByMode(modes)
 }
 
 func mapPilotWireValues(expose zigbeeExpose) map[PilotWireMode]string {

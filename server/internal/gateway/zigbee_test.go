@@ -77,7 +77,7 @@ func TestZigbeePilotWireCommandUsesTheManufacturersSpelling(t *testing.T) {
 		mode             PilotWireMode
 	}{
 		`{"pilot_wire_mode":"comfort_-1"}`: {"pilot_wire_mode", `"comfort","comfort_-1","frost_protection"`, ModeComfort1},
-		`{"preset":"antifrost"}`:           {"preset", `"comfort","eco","antifrost"`, ModeFrostProtection},
+		`{"preset":"antifrost"}`:           {"preset", `"comfort","comfort_1","antifrost"`, ModeFrostProtection},
 		`{"fip_setting":"energy_saving"}`:  {"fip_setting", `"comfort","energy_saving","frost_protection"`, ModeEco},
 	} {
 		module := describeZigbeeDevice(t, fmt.Sprintf(`{"property":%q,"access":7,"values":[%s]}`, testCase.property, testCase.values))
