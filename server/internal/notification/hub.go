@@ -15,11 +15,11 @@ import (
 )
 
 const (
-	// CloseUnauthorized is the close code for a token that is or becomes invalid. After any other, apps reconnect.
-	CloseUnauthorized = 4401
+	// closeUnauthorized is the close code for a token that is or becomes invalid. After any other, apps reconnect.
+	closeUnauthorized = 4401
 
-	// MaxSocketsPerUser applies on each replica. A further socket closes the user's oldest.
-	MaxSocketsPerUser = 10
+	// maxSocketsPerUser applies on each replica. A further socket closes the user's oldest.
+	maxSocketsPerUser = 10
 	// maxSocketCount includes the sockets that have not sent their token yet.
 	maxSocketCount = 10_000
 )
@@ -43,7 +43,7 @@ type Hub struct {
 func NewHub(accounts *account.Service, listener *event.Listener) *Hub {
 	hub := &Hub{accounts: accounts, listener: listener, sockets: map[*socket]struct{}{}, subscribers: map[uuid.UUID][]*socket{}}
 	event.HomeChanged.Subscribe(listener, hub.forwardChange)
-	account.SessionEnded.Subscribe(listener, func(sessionID uuid.UUID) { hub.closeSubscribers(sessionID, CloseUnauthorized) })
+	account.SessionEnded.Subscribe(listener, func(sessionID uuid.UUID) { hub.closeSubscribers(sessionID, closeUnauthorized) })
 	// Events are lost meanwhile, so the apps must authenticate and fetch again.
 	listener.AddDisconnectHandler(hub.closeAllSockets)
 	return hub
@@ -81,7 +81,7 @@ func (h *Hub) subscribeSocket(s *socket, principal account.Principal) {
 		h.subscribers[id] = append(h.subscribers[id], s)
 	}
 	userSockets := h.subscribers[principal.UserID]
-	for _, excessSocket := range userSockets[:max(len(userSockets)-MaxSocketsPerUser, 0)] {
+	for _, excessSocket := range userSockets[:max(len(userSockets)-maxSocketsPerUser, 0)] {
 		excessSocket.requestClose(websocket.CloseTryAgainLater)
 	}
 }

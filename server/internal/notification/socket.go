@@ -76,7 +76,7 @@ func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request) err
 	case err == nil:
 		closeCode = s.streamEvents(connection)
 	case errors.Is(err, account.ErrUnauthorized):
-		closeCode = CloseUnauthorized
+		closeCode = closeUnauthorized
 	}
 	// The write fails only if the client has gone, and the connection closes either way.
 	_ = writeControl(connection, websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""))
