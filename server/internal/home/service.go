@@ -10,7 +10,11 @@ import (
 	"voltine/server/api"
 	"voltine/server/internal/apperror"
 	"voltine/server/internal/database"
+	"voltine/server/internal/event"
 )
+
+// Created carries the id of a user who has saved a first home.
+const Created event.Topic[uuid.UUID] = "home_created"
 
 // ChangeListener runs in the transaction that edits a home, with its row locked.
 // previous and current differ only when the postcode moved the home to another time zone.
@@ -64,8 +68,11 @@ func (s *Service) SaveHome(ctx context.Context, userID uuid.UUID, input api.Home
 			SubscribedPowerKva: input.SubscribedPowerKva,
 			TimeZone:           findTimeZone(postcode),
 		})
-		if err != nil || isNew {
+		if err != nil {
 			return err
+		}
+		if isNew {
+			return Created.Publish(ctx, queries, userID)
 		}
 		return s.notifyListeners(ctx, queries, previous, saved)
 	})
