@@ -1,6 +1,7 @@
 package schedule
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"slices"
@@ -52,16 +53,12 @@ func (s *Service) ListSchedules(ctx context.Context, owner home.Ref, deviceID *u
 		return api.ScheduleList{}, fmt.Errorf("list failed runs of home %s: %w", owner.ID, err)
 	}
 
-	list := api.ScheduleList{Items: []api.Schedule{}, NextChanges: []api.ScheduleChange{}, FailedRuns: []api.FailedRun{}}
+	list := api.ScheduleList{
+		Items: []api.Schedule{}, NextChanges: computeNextChanges(schedules, now, owner.Location), FailedRuns: []api.FailedRun{},
+	}
 	for _, schedule := range schedules {
 		list.Items = append(list.Items, convertSchedule(schedule))
 	}
-	for _, deviceSchedules := range GroupByDevice(schedules) {
-		if change, found := FindNextChange(deviceSchedules, now, owner.Location); found {
-			list.NextChanges = append(list.NextChanges, convertChange(change))
-		}
-	}
-	slices.SortFunc(list.NextChanges, func(a, b api.ScheduleChange) int { return a.At.Compare(b.At) })
 	for _, failure := range failures {
 		if deviceID == nil || failure.DeviceID == *deviceID {
 			list.FailedRuns = append(list.FailedRuns, api.FailedRun{
@@ -70,6 +67,25 @@ func (s *Service) ListSchedules(ctx context.Context, owner home.Ref, deviceID *u
 		}
 	}
 	return list, nil
+}
+
+// ListNextChanges returns the next change of each of the home's devices that has one, from the earliest.
+func ListNextChanges(ctx context.Context, queries *database.Queries, owner home.Ref, now time.Time) ([]api.ScheduleChange, error) {
+	schedules, err := List(ctx, queries, owner.ID)
+	return computeNextChanges(schedules, now, owner.Location), err
+}
+
+func computeNextChanges(schedules []Schedule, now time.Time, location *time.Location) []api.ScheduleChange {
+	changes := []api.ScheduleChange{}
+	for _, deviceSchedules := range GroupByDevice(schedules) {
+		if change, found := FindNextChange(deviceSchedules, now, location); found {
+			changes = append(changes, convertChange(change))
+		}
+	}
+	slices.SortFunc(changes, func(a, b api.ScheduleChange) int {
+		return cmp.Or(a.At.Compare(b.At), slices.Compare(a.DeviceID[:], b.DeviceID[:]))
+	})
+	return changes
 }
 
 func (s *Service) listSelectedSchedules(ctx context.Context, owner home.Ref, deviceID *uuid.UUID) ([]Schedule, error) {
