@@ -9,6 +9,7 @@ import (
 	"voltine/server/internal/analysis"
 	"voltine/server/internal/analysis/analysistest"
 	"voltine/server/internal/calendar"
+	"voltine/server/internal/habit"
 	"voltine/server/internal/locale"
 	"voltine/server/internal/tariff"
 )
@@ -23,11 +24,13 @@ var (
 func newInput(monthText string, prices tariff.Tariff, load analysistest.Load) Input {
 	month := calendar.MustParseMonth(monthText)
 	days := load.BuildDays(GetInputDates(month), prices)
+	detail := analysis.MonthDetail{Hours: load.BuildHours(month.Range(), prices)}
+	detail.AlwaysOnWatts, detail.IsAlwaysOnKnown = habit.EstimateAlwaysOnWatts(detail.Hours, detail.Equipment)
 	return Input{
-		Summary: analysis.SummarizeMonth(days, month),
-		Hours:   load.BuildHours(month.Range(), prices),
-		Days:    days,
-		Tariffs: tariff.NewConstantHistory(prices),
+		Summary:     analysis.SummarizeMonth(days, month),
+		MonthDetail: detail,
+		Days:        days,
+		Tariffs:     tariff.NewConstantHistory(prices),
 	}
 }
 

@@ -12,7 +12,7 @@ type generalRule struct {
 var generalRules = []generalRule{
 	{
 		code:         "night_temperature",
-		isApplicable: Input.isHeatingElectrically,
+		isApplicable: func(input Input) bool { return input.IsHeated },
 		message: message{
 			english: translation{"Heat less at night", "17\u00a0°C is enough in bedrooms, and when nobody is home."},
 			french:  translation{"Chauffez moins la nuit", "17\u00a0°C suffisent dans les chambres, et en votre absence."},

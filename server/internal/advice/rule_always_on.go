@@ -30,8 +30,8 @@ var alwaysOnRule = rule{
 
 // evaluateAlwaysOn assumes that half of the load above essentialWatts can be switched off.
 func evaluateAlwaysOn(input Input) (Parameters, money.Amount) {
-	watts, isKnown := habit.EstimateAlwaysOnWatts(input.Hours, input.Equipment)
-	if !isKnown || watts <= essentialWatts {
+	watts := input.AlwaysOnWatts
+	if !input.IsAlwaysOnKnown || watts <= essentialWatts {
 		return Parameters{}, 0
 	}
 	standbyWatts := min((watts-essentialWatts)/2, maxStandbyWatts) / standbyStepWatts * standbyStepWatts

@@ -8,6 +8,8 @@ import (
 const (
 	daysPerYear   = 365
 	monthsPerYear = 12
+	// minTariffSaving is the monthly saving below which a change of contract is not worth making.
+	minTariffSaving = money.Euro
 )
 
 var cheaperTariffRule = rule{
@@ -36,5 +38,8 @@ func evaluateCheaperTariff(input Input) (Parameters, money.Amount) {
 	}
 	totalSaving := comparison.ComputeSaving()
 	monthlySaving := totalSaving / money.Amount(comparison.DayCount) * daysPerYear / monthsPerYear
+	if monthlySaving < minTariffSaving {
+		return Parameters{}, 0
+	}
 	return Parameters{Amount: totalSaving, DayCount: comparison.DayCount}, monthlySaving
 }

@@ -35,7 +35,7 @@ var heatingRule = rule{
 
 // evaluateHeating attributes to heating what the month consumed above the previous summer's median day.
 func evaluateHeating(input Input) (Parameters, money.Amount) {
-	if !input.isHeatingElectrically() {
+	if !input.IsHeated {
 		return Parameters{}, 0
 	}
 	summerDays := analysis.FilterCompleteDays(input.Days, getPreviousSummer(input.Summary.Month))
@@ -68,9 +68,6 @@ func (i Input) listConsumedEnergies(days []reading.Day) []energy.MilliwattHours 
 
 // getPreviousSummer returns the last June to September before month.
 func getPreviousSummer(month calendar.Month) calendar.Range {
-	year := month.Year()
-	if month.MonthOfYear() < time.October {
-		year--
-	}
-	return calendar.Range{From: calendar.NewDate(year, time.June, 1), To: calendar.NewDate(year, time.October, 1)}
+	september := analysis.GetPreviousSeptember(month)
+	return calendar.Range{From: calendar.NewDate(september.Year(), time.June, 1), To: september.Range().To}
 }

@@ -6,11 +6,7 @@ import (
 	"voltine/server/internal/money"
 )
 
-const (
-	minYearlyRisePct = 15
-	// minHeatedYearlyRisePct allows for a colder month than a year before.
-	minHeatedYearlyRisePct = 30
-)
+const minYearlyRisePct = 15
 
 var yearlyRiseRule = rule{
 	code:     "yearly_rise",
@@ -30,6 +26,10 @@ var yearlyRiseRule = rule{
 // evaluateYearlyRise assumes that half of the rise is avoidable. The usual day must have risen
 // like the total, or a holiday a year before would look like a rise.
 func evaluateYearlyRise(input Input) (Parameters, money.Amount) {
+	// With heating or solar panels, the weather changes the import more than habits do.
+	if input.IsHeated || input.Equipment.HasSolar {
+		return Parameters{}, 0
+	}
 	lastYear := analysis.SummarizeMonth(input.Days, input.Summary.Month-monthsPerYear)
 	total, isKnown := input.Summary.EstimateFullEnergy()
 	lastYearTotal, isLastYearKnown := lastYear.EstimateFullEnergy()
@@ -37,15 +37,11 @@ func evaluateYearlyRise(input Input) (Parameters, money.Amount) {
 		return Parameters{}, 0
 	}
 
-	minRisePct := minYearlyRisePct
-	if input.isHeatingElectrically() {
-		minRisePct = minHeatedYearlyRisePct
-	}
 	risePct := computeRisePct(lastYearTotal, total)
 	usualDayRisePct := computeRisePct(
 		computeUsualDailyEnergy(lastYear.CompleteDays), computeUsualDailyEnergy(input.Summary.CompleteDays),
 	)
-	if min(risePct, usualDayRisePct) < minRisePct {
+	if min(risePct, usualDayRisePct) < minYearlyRisePct {
 		return Parameters{}, 0
 	}
 	avoidableEnergy := (total - lastYearTotal) / 2

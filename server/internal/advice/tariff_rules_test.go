@@ -26,6 +26,10 @@ func TestCheaperTariffIgnoresTariffThatIsCheaperOnlyThisMonth(t *testing.T) {
 	assertNoAdvice(t, input, "cheaper_tariff")
 }
 
+func TestCheaperTariffIgnoresSavingBelowOneEuro(t *testing.T) {
+	assertNoAdvice(t, newComparedInput(newConstantLoad(0).WithHours(10, 11, 500)), "cheaper_tariff")
+}
+
 func TestCheaperTariffNeedsTwentyDays(t *testing.T) {
 	input := newComparedInput(newConstantLoad(analysistest.Gap).WithDates("2026-11-01", "2026-11-19", 1000))
 

@@ -32,7 +32,7 @@ var heatedLoad = newConstantLoad(1500).WithDates("2026-06-01", "2026-09-30", 500
 
 func newHeatedInput(month string, load analysistest.Load) Input {
 	input := newInput(month, baseTariff, load)
-	input.HasElectricHeating = true
+	input.IsHeated = true
 	return input
 }
 
@@ -46,13 +46,6 @@ func TestHeatingBaselineIgnoresSummerHoliday(t *testing.T) {
 	input := newHeatedInput("2027-01", heatedLoad.WithDates("2026-08-01", "2026-08-21", 80))
 
 	assertAdvice(t, input, "heating", "Heating was about 632 kWh this month, judging by your summer use.", "8.85")
-}
-
-func TestHeatingAdviceNeverAppearsInJuly(t *testing.T) {
-	input := newHeatedInput("2027-07", heatedLoad)
-
-	assertNoAdvice(t, input, "heating")
-	assertNoAdvice(t, input, "night_temperature")
 }
 
 func TestHeatingAdviceNeverAppearsWithoutElectricHeating(t *testing.T) {
@@ -104,8 +97,15 @@ func TestYearlyRiseSavesHalfOfRise(t *testing.T) {
 		"You used 20% more than in the same month last year. Try winning back 36 kWh.", "7.20")
 }
 
-func TestYearlyRiseAllowsForColderWeather(t *testing.T) {
+func TestYearlyRiseIgnoresHeatedMonth(t *testing.T) {
 	assertNoAdvice(t, newHeatedInput("2026-11", risenLoad), "yearly_rise")
+}
+
+func TestYearlyRiseIgnoresSolarHome(t *testing.T) {
+	input := newInput("2026-07", baseTariff, risenLoad)
+	input.Equipment.HasSolar = true
+
+	assertNoAdvice(t, input, "yearly_rise")
 }
 
 func TestYearlyRiseIgnoresHolidayOfLastYear(t *testing.T) {

@@ -6,7 +6,6 @@ import (
 
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/database"
-	"voltine/server/internal/habit"
 	"voltine/server/internal/home"
 	"voltine/server/internal/reading"
 	"voltine/server/internal/tariff"
@@ -14,6 +13,7 @@ import (
 
 // HomeData is a home's description, tariffs and priced days.
 type HomeData struct {
+	Ref     home.Ref
 	Profile database.Home
 	Tariffs tariff.History
 	Days    []reading.Day
@@ -25,6 +25,7 @@ type HomeData struct {
 func LoadHomeData(
 	ctx context.Context, queries *database.Queries, readings *reading.Service, ref home.Ref, dates calendar.Range,
 ) (data HomeData, err error) {
+	data.Ref = ref
 	if data.Profile, err = queries.GetHome(ctx, ref.ID); err != nil {
 		return data, fmt.Errorf("get home %s: %w", ref.ID, err)
 	}
@@ -41,12 +42,4 @@ func LoadHomeData(
 	data.Simulation = &Simulation{Tariffs: data.Tariffs, Comparison: *comparison, ActualDays: data.Days}
 	data.Simulation.SimulatedDays, err = readings.SimulateDays(ctx, queries, ref, dates, *comparison)
 	return data, err
-}
-
-// DetectEquipment also takes measured production or export as proof of solar panels.
-func (d HomeData) DetectEquipment(summary MonthSummary) habit.Equipment {
-	return habit.Equipment{
-		HasSolar:   d.Profile.HasSolar || summary.Exported.Energy > 0 || summary.Produced.Energy > 0,
-		HasBattery: d.Profile.HasBattery,
-	}
 }

@@ -57,8 +57,8 @@ func convertToPercent(ratio *float64) *float64 {
 	return new(math.Round(*ratio*1000) / 10)
 }
 
-func describeHabits(hours []reading.Hour, equipment habit.Equipment, month calendar.Month, prices tariff.Tariff) *api.Habits {
-	heatMap := habit.BuildHeatMap(hours)
+func describeHabits(detail MonthDetail, month calendar.Month, prices tariff.Tariff) *api.Habits {
+	heatMap := habit.BuildHeatMap(detail.Hours)
 	if heatMap.IsEmpty() {
 		return nil
 	}
@@ -72,7 +72,7 @@ func describeHabits(hours []reading.Hour, equipment habit.Equipment, month calen
 		}
 		habits.HeatMapKWh = append(habits.HeatMapKWh, row)
 	}
-	if watts, isKnown := habit.EstimateAlwaysOnWatts(hours, equipment); isKnown {
+	if watts := detail.AlwaysOnWatts; detail.IsAlwaysOnKnown {
 		yearlyCost := habit.PriceConstantLoad(watts, GetTrailingYear(month), tariff.NewConstantHistory(prices))
 		habits.AlwaysOnW, habits.AlwaysOnEurPerYear = &watts, new(yearlyCost.RoundToCent().Euros())
 	}

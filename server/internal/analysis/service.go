@@ -53,13 +53,16 @@ func (s *Service) AnalyzeMonth(ctx context.Context, ref home.Ref, requestedMonth
 	return analysis, err
 }
 
-func (s *Service) buildAnalysis(ctx context.Context, ref home.Ref, month calendar.Month, today calendar.Date) (api.Analysis, error) {
+func (s *Service) buildAnalysis(
+	ctx context.Context, ref home.Ref, month calendar.Month, today calendar.Date,
+) (api.Analysis, error) {
 	queries := s.store.Queries
 	data, err := LoadHomeData(ctx, queries, s.readings, ref, GetTrailingYear(month))
 	if err != nil {
 		return api.Analysis{}, err
 	}
-	hours, err := s.readings.ListHours(ctx, queries, ref, month.Range())
+	summary := SummarizeMonth(data.Days, month)
+	detail, err := LoadMonthDetail(ctx, queries, s.readings, data, summary)
 	if err != nil {
 		return api.Analysis{}, err
 	}
@@ -73,20 +76,18 @@ func (s *Service) buildAnalysis(ctx context.Context, ref home.Ref, month calenda
 		return api.Analysis{}, err
 	}
 
-	summary := SummarizeMonth(data.Days, month)
-	equipment := data.DetectEquipment(summary)
 	latestTariff := data.Tariffs.VersionOn(min(month.Range().To-1, today)).Tariff
 	analysis := api.Analysis{
 		Month:  month.String(),
 		Totals: reading.ConvertTotals(summary.Totals),
 		Budget: budget.NewProgress(monthlyBudget, summary.Bill().Total),
 		Peers:  ComparePeers(SummarizeMonth(data.Days, peerMonth), distributions[peerMonth]),
-		Habits: describeHabits(hours, equipment, month, latestTariff),
+		Habits: describeHabits(detail, month, latestTariff),
 	}
 	if data.Simulation != nil {
 		analysis.TariffComparison = describeSimulation(*data.Simulation, month, latestTariff)
 	}
-	if equipment.HasSolar {
+	if detail.Equipment.HasSolar {
 		analysis.Solar = describeSolar(summary, data)
 	}
 	return analysis, nil

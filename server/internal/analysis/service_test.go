@@ -116,13 +116,14 @@ func TestComparisonOfDailyTotalsWithOffpeakTariffIsEstimate(t *testing.T) {
 	assert.True(t, user.GetAnalysis("2027-01").TariffComparison.Month.IsEstimate)
 }
 
-func TestHabitsGiveAlwaysOnLoadInWattsAndEurosPerYear(t *testing.T) {
-	_, user := newNovemberUser(t, apitest.NewBaseTariffInput())
+func TestAlwaysOnLoadOfHeatedMonthOmitsHeating(t *testing.T) {
+	server, user := newNovemberUser(t, apitest.NewBaseTariffInput())
+	server.SaveReadings(user, apitest.NewConstantBatch("2026-09-01", "2026-10-01", "0.1"))
 
 	actual := user.GetAnalysis("2026-11").Habits
 
-	assert.Equal(t, new(1000), actual.AlwaysOnW)
-	assert.Equal(t, apitest.NewDecimal("1752"), actual.AlwaysOnEurPerYear)
+	assert.Equal(t, new(100), actual.AlwaysOnW)
+	assert.Equal(t, apitest.NewDecimal("175.2"), actual.AlwaysOnEurPerYear)
 }
 
 func TestHeatMapRowsStartOnMonday(t *testing.T) {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"slices"
 
-	"voltine/server/api"
 	"voltine/server/internal/advice"
 	"voltine/server/internal/analysis"
 	"voltine/server/internal/calendar"
@@ -15,46 +14,41 @@ import (
 	"voltine/server/internal/reading"
 )
 
-// temperateTimeZones are the French territories with a cold season. Elsewhere, a rise from October
-// to April comes from air conditioning.
-var temperateTimeZones = []string{"Europe/Paris", "America/Miquelon"}
-
 func (s *Service) loadAdviceInput(
-	ctx context.Context, queries *database.Queries, ref home.Ref, data analysis.HomeData, summary analysis.MonthSummary,
+	ctx context.Context, queries *database.Queries, data analysis.HomeData, summary analysis.MonthSummary,
 ) (advice.Input, error) {
-	hours, err := s.readings.ListHours(ctx, queries, ref, summary.Month.Range())
+	detail, err := analysis.LoadMonthDetail(ctx, queries, s.readings, data, summary)
 	if err != nil {
 		return advice.Input{}, err
 	}
-	deviceHours, err := loadDeviceHours(ctx, queries, ref, summary.Month.Range(), gateway.TypeWaterHeater, gateway.TypeEVCharger)
+	deviceHours, err := loadDeviceHours(ctx, queries, data.Ref, summary.Month.Range())
 	if err != nil {
 		return advice.Input{}, err
 	}
-	heating := api.Heating(data.Profile.Heating)
 	return advice.Input{
 		Summary:          summary,
-		Hours:            hours,
+		MonthDetail:      detail,
 		Days:             data.Days,
 		Tariffs:          data.Tariffs,
 		Simulation:       data.Simulation,
 		WaterHeaterHours: deviceHours[gateway.TypeWaterHeater],
 		ChargerHours:     deviceHours[gateway.TypeEVCharger],
-		Equipment:        data.DetectEquipment(summary),
-		HasElectricHeating: (heating == api.HeatingElectric || heating == api.HeatingHeatpump) &&
-			slices.Contains(temperateTimeZones, data.Profile.TimeZone),
 	}, nil
 }
 
-// loadDeviceHours returns the hours with a known energy of the home's devices of the given types.
+// loadDeviceHours returns the hours with a known energy of the home's water heaters and chargers.
 func loadDeviceHours(
-	ctx context.Context, queries *database.Queries, ref home.Ref, dates calendar.Range, types ...gateway.DeviceType,
+	ctx context.Context, queries *database.Queries, ref home.Ref, dates calendar.Range,
 ) (map[gateway.DeviceType][]reading.Interval, error) {
 	devices, err := device.List(ctx, queries, ref.ID)
-	devices = slices.DeleteFunc(devices, func(item device.Device) bool { return !slices.Contains(types, item.Type) })
+	devices = slices.DeleteFunc(devices, func(item device.Device) bool {
+		return item.Type != gateway.TypeWaterHeater && item.Type != gateway.TypeEVCharger
+	})
 	if err != nil || len(devices) == 0 {
 		return nil, err
 	}
-	readingsByDevice, err := device.ListReadings(ctx, queries, ref.ID, dates.From.Start(ref.Location), dates.To.Start(ref.Location))
+	start, end := dates.From.Start(ref.Location), dates.To.Start(ref.Location)
+	readingsByDevice, err := device.ListReadings(ctx, queries, ref.ID, start, end)
 	if err != nil {
 		return nil, err
 	}
@@ -62,8 +56,9 @@ func loadDeviceHours(
 	for _, item := range devices {
 		for _, deviceReading := range readingsByDevice[item.ID] {
 			if quantity, isKnown := item.GetEnergy(deviceReading); isKnown {
-				hour := reading.Interval{Start: deviceReading.Start.In(ref.Location), Duration: deviceReading.ObservedTime, Energy: quantity}
-				hoursByType[item.Type] = append(hoursByType[item.Type], hour)
+				hoursByType[item.Type] = append(hoursByType[item.Type], reading.Interval{
+					Start: deviceReading.Start.In(ref.Location), Duration: deviceReading.ObservedTime, Energy: quantity,
+				})
 			}
 		}
 	}

@@ -11,10 +11,10 @@ import (
 	"voltine/server/internal/apitest"
 )
 
-// newHeatedFixture returns a home that drew 500 W in July 2026 and 1.5 kW in December, and December's assessment.
+// newHeatedFixture returns a home that drew 500 W in September 2026 and 1.5 kW in December, and December's assessment.
 func newHeatedFixture(t *testing.T) (fixture, api.Assessment) {
 	f := newFixture(t)
-	f.saveConstantLoad("2026-07-01", "2026-08-01", "0.5")
+	f.saveConstantLoad("2026-09-01", "2026-10-01", "0.5")
 	f.saveConstantLoad("2026-12-01", "2027-01-01", "1.5")
 	require.NotZero(t, f.findAdvice("2026-12", "heating"))
 	return f, f.FindAssessment("2026-12")
@@ -77,6 +77,15 @@ func TestStoredAdviceFollowsUserLocale(t *testing.T) {
 	assert.Equal(t, "Coupez les veilles", f.findAdvice("2026-12", "always_on").Title)
 }
 
+func TestHeatingAdviceNeverAppearsInJuly(t *testing.T) {
+	f := newFixture(t)
+	f.saveConstantLoad("2025-07-01", "2025-08-01", "0.5")
+	f.saveConstantLoad("2026-07-01", "2026-08-01", "1.5")
+
+	assert.Zero(t, f.findAdvice("2026-07", "heating"))
+	assert.Zero(t, f.findAdvice("2026-07", "night_temperature"))
+}
+
 func TestHeatingAdviceDisappears(t *testing.T) {
 	testCases := map[string]func(*api.HomeInput){
 		"with gas heating": func(input *api.HomeInput) { input.Heating = api.HeatingGas },
@@ -102,7 +111,7 @@ func TestSavingComparisonTariffAddsTariffAdvice(t *testing.T) {
 
 	f.SaveComparisonTariff(input)
 
-	assert.Contains(t, f.findAdvice("2026-12", "cheaper_tariff").Text, "€14.88 less over your last 62 days")
+	assert.Contains(t, f.findAdvice("2026-12", "cheaper_tariff").Text, "€14.76 less over your last 61 days")
 }
 
 func TestDeviceAdviceUsesReadingsOfEachDeviceType(t *testing.T) {

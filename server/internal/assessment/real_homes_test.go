@@ -32,7 +32,7 @@ var realHomes = []realHome{
 	{"de_konstanz_4", api.HeatingHeatpump, api.TariffKindPeakOffpeak, api.DeviceTypeEvCharger, "kwh_ev", "2017-01", "2017-07"},
 	{"de_konstanz_5", api.HeatingGas, api.TariffKindBase, "", "", "2018-01", "2018-07"},
 	{"gb_london_03", api.HeatingElectric, api.TariffKindBase, "", "", "2013-11", "2013-07"},
-	{"gb_london_05", api.HeatingGas, api.TariffKindPeakOffpeak, "", "", "2013-12", "2013-07"},
+	{"gb_london_07", api.HeatingGas, api.TariffKindPeakOffpeak, "", "", "2013-12", "2013-07"},
 }
 
 func TestAdviceDiffersBetweenRealHomes(t *testing.T) {

@@ -90,7 +90,7 @@ func (s *Service) writeAssessments(
 		summary := analysis.SummarizeMonth(data.Days, month)
 		if !summary.HasReadings() {
 			emptyMonths = append(emptyMonths, month.FirstDate())
-		} else if err := s.writeAssessment(ctx, queries, ref, data, summary); err != nil {
+		} else if err := s.writeAssessment(ctx, queries, data, summary); err != nil {
 			return fmt.Errorf("write assessment of %s: %w", month, err)
 		}
 	}
@@ -103,9 +103,9 @@ func (s *Service) writeAssessments(
 }
 
 func (s *Service) writeAssessment(
-	ctx context.Context, queries *database.Queries, ref home.Ref, data analysis.HomeData, summary analysis.MonthSummary,
+	ctx context.Context, queries *database.Queries, data analysis.HomeData, summary analysis.MonthSummary,
 ) error {
-	input, err := s.loadAdviceInput(ctx, queries, ref, data, summary)
+	input, err := s.loadAdviceInput(ctx, queries, data, summary)
 	if err != nil {
 		return err
 	}
@@ -114,6 +114,6 @@ func (s *Service) writeAssessment(
 		return err
 	}
 	return queries.UpsertAssessment(ctx, database.UpsertAssessmentParams{
-		HomeID: ref.ID, Month: summary.Month.FirstDate(), Advice: items,
+		HomeID: data.Ref.ID, Month: summary.Month.FirstDate(), Advice: items,
 	})
 }

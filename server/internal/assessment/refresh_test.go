@@ -118,14 +118,14 @@ func TestOlderReadingsRefreshAdviceOfLaterMonth(t *testing.T) {
 
 func TestTariffCorrectionRepricesTotalAndSavings(t *testing.T) {
 	f := newFixture(t)
-	f.saveConstantLoad("2026-11-01", "2026-12-01", "1")
+	f.saveConstantLoad("2026-11-01", "2026-12-01", "0.2")
 	f.runJob()
 	input := apitest.NewBaseTariffInput()
 	input.BaseRate = apitest.NewDecimal("0.30")
 
 	f.SaveTariff(input)
 
-	assert.Equal(t, "216", f.FindAssessment("2026-11").TotalEur.String())
+	assert.Equal(t, "43.2", f.FindAssessment("2026-11").TotalEur.String())
 	assert.Equal(t, apitest.NewDecimal("10.8"), f.findAdvice("2026-11", "always_on").SavingEur)
 }
 
@@ -160,12 +160,12 @@ func TestRemovedReadingsLeaveNoFigureInStoredAdvice(t *testing.T) {
 
 func TestDoneMarkReturnsWithRemovedReadings(t *testing.T) {
 	f := newFixture(t)
-	f.saveConstantLoad("2026-12-01", "2027-01-01", "1")
+	f.saveConstantLoad("2026-12-01", "2027-01-01", "0.2")
 	f.markAdvice(f.FindAssessment("2026-12"), "always_on", true)
 	f.deleteReadings()
 	f.runJob()
 
-	f.saveConstantLoad("2026-12-01", "2027-01-01", "1")
+	f.saveConstantLoad("2026-12-01", "2027-01-01", "0.2")
 
 	assert.True(t, f.findAdvice("2026-12", "always_on").Done)
 }

@@ -19,6 +19,8 @@ const (
 	earliestSunriseHour = 5
 	// maxBatteryHourImport is what a home can still import in an hour while its battery supplies it.
 	maxBatteryHourImport = 40 * energy.WattHour
+	// maxUnheatedWatts is the largest load that is taken to include no heating without proof.
+	maxUnheatedWatts = 250
 )
 
 // Equipment is what supplies a home besides the grid, and so hides load from the meter.
@@ -54,6 +56,19 @@ func EstimateAlwaysOnWatts(hours []reading.Hour, equipment Equipment) (watts int
 		return 0, false
 	}
 	return int((statistics.ComputeMedian(dailyMinimums) + energy.WattHour/2) / energy.WattHour), true
+}
+
+// EstimateHeatedAlwaysOnWatts is EstimateAlwaysOnWatts for a month with electric heating, which may
+// run in every hour. The estimate from unheatedHours bounds the result.
+func EstimateHeatedAlwaysOnWatts(hours, unheatedHours []reading.Hour, equipment Equipment) (watts int, isKnown bool) {
+	watts, isKnown = EstimateAlwaysOnWatts(hours, equipment)
+	if unheatedWatts, isUnheatedKnown := EstimateAlwaysOnWatts(unheatedHours, equipment); isUnheatedKnown {
+		return min(watts, unheatedWatts), isKnown
+	}
+	if watts > maxUnheatedWatts {
+		return 0, false
+	}
+	return watts, isKnown
 }
 
 // PriceConstantLoad returns the cost of drawing watts during every minute of dates.

@@ -97,6 +97,26 @@ func TestAlwaysOnLoadIsUnknown(t *testing.T) {
 	}
 }
 
+func TestEstimateHeatedAlwaysOnWatts(t *testing.T) {
+	testCases := map[string]struct{ watts, unheatedWatts, expected int }{
+		"omits heating that runs all night":            {870, 150, 150},
+		"keeps a load that fell since the summer":      {110, 150, 110},
+		"keeps a small load without summer readings":   {140, analysistest.Gap, 140},
+		"rejects a large load without summer readings": {870, analysistest.Gap, 0},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			hours := buildHours(analysistest.NewConstantLoad(testCase.watts))
+			unheatedHours := buildHours(analysistest.NewConstantLoad(testCase.unheatedWatts))
+
+			actual, isKnown := habit.EstimateHeatedAlwaysOnWatts(hours, unheatedHours, habit.Equipment{})
+
+			assert.Equal(t, testCase.expected, actual)
+			assert.Equal(t, testCase.expected > 0, isKnown)
+		})
+	}
+}
+
 func TestPriceConstantLoadPricesEachBand(t *testing.T) {
 	actual := habit.PriceConstantLoad(100, february, tariff.NewConstantHistory(analysistest.OffpeakTariff))
 
