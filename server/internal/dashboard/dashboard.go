@@ -7,9 +7,12 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"voltine/server/api"
+	"voltine/server/internal/budget"
 	"voltine/server/internal/database"
+	"voltine/server/internal/device"
 	"voltine/server/internal/forecast"
 	"voltine/server/internal/home"
+	"voltine/server/internal/meter"
 	"voltine/server/internal/reading"
 )
 
@@ -27,19 +30,37 @@ func NewService(store *database.Store, clock clockwork.Clock, readings *reading.
 
 // GetDashboard returns the whole first screen.
 func (s *Service) GetDashboard(ctx context.Context, ref home.Ref) (api.Dashboard, error) {
-	today := ref.DateOf(s.clock.Now())
-	overview, err := s.readings.GetOverview(ctx, ref, forecast.GetInputRange(today))
-	if err != nil {
+	screen := api.Dashboard{Today: ref.DateOf(s.clock.Now()), TimeZone: ref.Location.String()}
+	if err := s.addConsumption(ctx, ref, &screen); err != nil {
 		return api.Dashboard{}, err
 	}
-	return api.Dashboard{
-		Today:            today,
-		TimeZone:         ref.Location.String(),
-		MonthToDate:      reading.ConvertTotals(reading.SumDays(overview.Days, today.Month().Range())),
-		FirstReadingDate: overview.FirstDate,
-		LatestDay:        overview.LatestDay,
-		Alerts:           []api.Alert{},
-		Devices:          []api.Device{},
-		NextChanges:      []api.ScheduleChange{},
-	}, nil
+	if err := s.addDevices(ctx, ref, &screen); err != nil {
+		return api.Dashboard{}, err
+	}
+	return screen, nil
+}
+
+func (s *Service) addConsumption(ctx context.Context, ref home.Ref, screen *api.Dashboard) error {
+	overview, err := s.readings.GetOverview(ctx, ref, forecast.GetInputRange(screen.Today))
+	if err != nil {
+		return err
+	}
+	screen.MonthToDate = reading.ConvertTotals(reading.SumDays(overview.Days, screen.Today.Month().Range()))
+	screen.FirstReadingDate, screen.LatestDay = overview.FirstDate, overview.LatestDay
+
+	summary, err := budget.LoadSummary(ctx, s.store.Queries, ref.ID, screen.Today, overview.History, overview.Days)
+	if err != nil {
+		return err
+	}
+	screen.Budget, screen.Forecast = summary.Progress, summary.Forecast
+	screen.Alerts, screen.UnreadAlertCount = summary.ActiveAlerts, summary.UnreadAlertCount
+
+	screen.MeterLinkStatus, err = meter.GetLinkStatus(ctx, s.store.Queries, ref.ID)
+	return err
+}
+
+func (s *Service) addDevices(ctx context.Context, ref home.Ref, screen *api.Dashboard) error {
+	devices, err := device.List(ctx, s.store.Queries, ref.ID)
+	screen.Devices, screen.NextChanges = device.ConvertDevices(devices), []api.ScheduleChange{}
+	return err
 }
