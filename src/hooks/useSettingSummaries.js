@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useApiQuery } from './useApiQuery';
+import { useBudgetSettings } from './useBudgetSettings';
 import { useFormat } from './useFormat';
 import { useHome } from './useHome';
+import { useMeterLink } from './useMeterLink';
 import { useTariff } from './useTariff';
 
 /** Returns one line on each of the home, tariff, meter and budget. A line is empty until its data is loaded. */
@@ -11,8 +12,8 @@ export function useSettingSummaries() {
   const { formatCompactNumber, formatDate, formatEuros, formatTimestamp } = useFormat();
   const home = useHome().data;
   const tariff = useTariff().data;
-  const meterLink = useApiQuery('/meter-link', { isOptional: true }).data;
-  const budgetSettings = useApiQuery('/budget-settings').data;
+  const meterLink = useMeterLink().data;
+  const budgetSettings = useBudgetSettings().data;
 
   const describeHome = ({ type, surfaceM2, occupants }) =>
     t('summaries.home', { type: t(`home:types.${type}`), surfaceM2, count: occupants });

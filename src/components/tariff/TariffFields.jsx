@@ -1,8 +1,8 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import limits from '@/api/limits.json';
-import { Card, FieldRow, FormDecimalField, SegmentedControl } from '@/components/ui';
+import { Card, FieldError, FieldRow, FormDecimalField, SegmentedControl } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { parseDecimal } from '@/utils/decimal';
 
@@ -43,6 +43,20 @@ function RateField({ name, ...fieldProps }) {
   return <AmountField name={name} unit="€/kWh" rules={{ validate: rejectCents }} {...fieldProps} />;
 }
 
+/** The peak and off-peak rates side by side, with the first error at full width below them. */
+function BandRateFields({ control }) {
+  const { errors } = useFormState({ control });
+  return (
+    <>
+      <FieldRow>
+        <RateField control={control} name="peakRate" showsErrorMessage={false} />
+        <RateField control={control} name="offpeakRate" showsErrorMessage={false} />
+      </FieldRow>
+      <FieldError message={(errors.peakRate ?? errors.offpeakRate)?.message} />
+    </>
+  );
+}
+
 /** The kind, prices and off-peak windows of a tariff form. `hasExportRate` adds a solar home's selling price. */
 export function TariffFields({ form, hasExportRate = false }) {
   const { t } = useTranslation('tariff');
@@ -58,14 +72,7 @@ export function TariffFields({ form, hasExportRate = false }) {
         onChange={(value) => form.setValue('kind', value, { shouldDirty: true })}
       />
       <Card>
-        {kind === 'base' ? (
-          <RateField control={control} name="baseRate" />
-        ) : (
-          <FieldRow>
-            <RateField control={control} name="peakRate" />
-            <RateField control={control} name="offpeakRate" />
-          </FieldRow>
-        )}
+        {kind === 'base' ? <RateField control={control} name="baseRate" /> : <BandRateFields control={control} />}
         <AmountField control={control} name="standingChargeMonthly" unit={t('eurosPerMonth')} />
         {hasExportRate && <RateField isOptional control={control} name="exportRate" hint={t('exportRateHint')} />}
       </Card>

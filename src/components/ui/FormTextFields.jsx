@@ -10,8 +10,8 @@ import { parseDecimal } from '@/utils/decimal';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
-/** A bound `TextField`. */
-export function FormTextField({ control, name, rules, ...fieldProps }) {
+/** A bound `TextField`. With `showsErrorMessage={false}`, the caller shows the message, such as below a row. */
+export function FormTextField({ control, name, rules, showsErrorMessage = true, ...fieldProps }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -22,7 +22,8 @@ export function FormTextField({ control, name, rules, ...fieldProps }) {
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error?.message}
+      isInvalid={Boolean(error)}
+      error={showsErrorMessage ? error?.message : undefined}
       {...fieldProps}
     />
   );

@@ -16,6 +16,7 @@ import { Touchable } from './Touchable';
 export function SegmentedControl({ options, value, onChange, label, isCompact = false, disabled = false }) {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const hasEqualWidths = options.length === 2 && !isCompact && !hasLargeText;
 
   function selectOption(option) {
     playSelectionHaptic();
@@ -38,7 +39,7 @@ export function SegmentedControl({ options, value, onChange, label, isCompact = 
             aria-label={option.accessibilityLabel}
             disabled={disabled}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isCompact ? styles.compact : styles.stretched]}
+            style={[styles.segment, isCompact ? styles.compact : styles.stretched, hasEqualWidths && styles.equal]}
           >
             {isSelected && <View style={styles.thumb} />}
             <Text
@@ -63,6 +64,7 @@ const useStyles = createStyles((colors) => ({
   segment: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', paddingVertical: SPACING.xs },
   compact: { paddingHorizontal: SPACING.lg },
   stretched: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  equal: { flexBasis: 0 },
   thumb: {
     position: 'absolute',
     inset: 3,

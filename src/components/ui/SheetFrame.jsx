@@ -77,7 +77,7 @@ export function SheetFrame({ isVisible, title, onClose, footer, children }) {
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
-        {Boolean(isVisible) && <ToastHost />}
+        {Boolean(isVisible) && <ToastHost edge="top" />}
       </GestureHandlerRootView>
     </Modal>
   );

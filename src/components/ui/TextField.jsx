@@ -9,9 +9,19 @@ import { Field, InputBox } from './Field';
 /**
  * A labelled text input.
  * @param {import('react-native').TextInputProps & { label: string, unit?: string, error?: string, hint?: string,
- *   right?: React.ReactNode }} props
+ *   isInvalid?: boolean, right?: React.ReactNode }} props
  */
-export function TextField({ label, unit, error, hint, right, onBlur, style, ...inputProps }) {
+export function TextField({
+  label,
+  unit,
+  error,
+  hint,
+  isInvalid = Boolean(error),
+  right,
+  onBlur,
+  style,
+  ...inputProps
+}) {
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -23,7 +33,7 @@ export function TextField({ label, unit, error, hint, right, onBlur, style, ...i
 
   return (
     <Field label={label} error={error} hint={hint} style={style}>
-      <InputBox unit={unit} isInvalid={Boolean(error)} isFocused={isFocused}>
+      <InputBox unit={unit} isInvalid={isInvalid} isFocused={isFocused}>
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? unit}

@@ -16,8 +16,11 @@ const DURATION_WITH_ACTION_MS = 8000;
 // Clears the tab bar and a pinned footer button.
 const BOTTOM_OFFSET = 76;
 
-/** Shows the current toast. A modal covers the root host, so each sheet mounts one and the latest host draws. */
-export function ToastHost() {
+/**
+ * Shows the current toast. A modal covers the root host, so each sheet mounts one and the latest host draws.
+ * @param {{ edge?: 'top' | 'bottom' }} props A sheet uses `top`, which keeps its buttons uncovered.
+ */
+export function ToastHost({ edge = 'bottom' }) {
   const styles = useStyles();
   const hostId = useId();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
@@ -25,7 +28,7 @@ export function ToastHost() {
   useEffect(() => registerToastHost(hostId), [hostId]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host, styles[edge]]}>
       {toast && <Toast key={toast.message} toast={toast} />}
     </KeyboardAvoidingView>
   );
@@ -49,7 +52,7 @@ function Toast({ toast }) {
   return (
     <Animated.View
       entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
-      style={[styles.toast, !toast.actionLabel && styles.passive, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.toast, { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <Icon name={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'} size={22} color="brand" />
       <Text color="onInverse" style={styles.message}>
@@ -67,7 +70,9 @@ function Toast({ toast }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  host: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  host: { pointerEvents: 'box-none' },
+  top: { justifyContent: 'flex-start' },
+  bottom: { justifyContent: 'flex-end' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,7 +83,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.inverse,
   },
-  passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: SPACING.md },
   action: { alignSelf: 'stretch', justifyContent: 'center' },
 }));
