@@ -14,6 +14,8 @@ import (
 	"voltine/server/internal/home"
 	"voltine/server/internal/meter"
 	"voltine/server/internal/reading"
+	"voltine/server/internal/schedule"
+	"voltine/server/internal/suggestion"
 )
 
 // Service builds the Dashboard.
@@ -62,5 +64,12 @@ func (s *Service) addConsumption(ctx context.Context, ref home.Ref, screen *api.
 func (s *Service) addDevices(ctx context.Context, ref home.Ref, screen *api.Dashboard) error {
 	devices, err := device.List(ctx, s.store.Queries, ref.ID)
 	screen.Devices, screen.NextChanges = device.ConvertDevices(devices), []api.ScheduleChange{}
+	if err != nil || len(devices) == 0 {
+		return err
+	}
+	if screen.NextChanges, err = schedule.ListNextChanges(ctx, s.store.Queries, ref, s.clock.Now()); err != nil {
+		return err
+	}
+	screen.Suggestions, err = suggestion.GetSummary(ctx, s.store.Queries, ref.ID)
 	return err
 }
