@@ -62,13 +62,15 @@ export function useConsumptionBars({ items, totals, period }, unit) {
   }
 
   return items.map((item, index) => {
-    const texts = [formatName(item, index), ...listValueTexts(item)];
+    const name = formatName(item, index);
+    const shortName = granularity === 'month' ? capitalize(formatDate(getItemDate(item), 'MMM')) : name;
+    const valueTexts = listValueTexts(item);
     return {
       key: `${kind}/${item.start}`,
       date: getItemDate(item),
       label: formatAxisLabel(item, index),
-      summary: texts.join(' · '),
-      accessibilityLabel: texts.join(', '),
+      summary: [shortName, ...valueTexts].join(' · '),
+      accessibilityLabel: [name, ...valueTexts].join(', '),
       values: hasReadings(item) ? getSegmentValues(item, unit) : null,
       isFuture: !hasReadings(item) && (Boolean(item.isFuture) || item === currentItem),
     };

@@ -22,13 +22,13 @@ export function usePeriodName() {
   }
 
   function formatDateRange({ firstDate, lastDate }) {
+    if (getYear(firstDate) !== getYear(lastDate)) return `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
     const end = formatDate(lastDate, isCurrentYear(lastDate) ? 'd MMM' : 'd MMM yyyy');
     if (firstDate === lastDate) return end;
     if (getMonth(firstDate) === getMonth(lastDate)) {
       return `${formatDate(firstDate, 'd')}–${isCurrentYear(lastDate) ? formatDate(lastDate, 'd MMMM') : end}`;
     }
-    const needsYear = getYear(firstDate) !== getYear(lastDate);
-    return `${formatDate(firstDate, needsYear ? 'd MMM yyyy' : 'd MMM')} – ${end}`;
+    return `${formatDate(firstDate, 'd MMM')} – ${end}`;
   }
 
   function formatPeriod(period) {

@@ -51,11 +51,17 @@ export function BarLayer({ bars, colorNames, maxValue, width, height, selectedKe
     const opacity = selectedKey === undefined || selectedKey === row.key ? 1 : UNSELECTED_OPACITY;
     if (seriesKey === 'zero') return <Rect testID="chart-zero" {...bounds} rx={1} fill={color} opacity={opacity} />;
     if (seriesKey === 'gap') {
-      const radius = Math.min(MAX_RADIUS, bar.width / 2);
+      const radius = Math.min(MAX_RADIUS, bar.width / 3);
       return <Rect testID="chart-gap" {...bounds} rx={radius} fill="none" stroke={color} strokeDasharray="2.5 2.5" />;
     }
     const path = buildSegmentPath(bounds, seriesKey === row.topSeriesKey);
-    return <Path testID="chart-segment" d={path} fill={color} opacity={opacity} />;
+    // The first path hides the grid behind a translucent segment.
+    return (
+      <>
+        <Path d={path} fill={colors.card} />
+        <Path testID="chart-segment" d={path} fill={color} opacity={opacity} />
+      </>
+    );
   }
 
   return (

@@ -14,6 +14,7 @@ import { buildTicks, sumValues } from './chartScale';
 import { SelectionLabel } from './SelectionLabel';
 
 const MAX_TICK_DIGITS = 3;
+const MIN_TICK_SPACING = 32;
 
 /**
  * @typedef {object} Bar
@@ -52,7 +53,8 @@ export function StackedBarChart({
   const styles = useStyles();
   const { formatCompactNumber } = useFormat();
   const [width, setWidth] = useState(0);
-  const ticks = buildTicks(Math.max(threshold?.value ?? 0, ...bars.map((bar) => sumValues(bar.values))));
+  const highestValue = Math.max(threshold?.value ?? 0, ...bars.map((bar) => sumValues(bar.values)));
+  const ticks = buildTicks(highestValue, Math.floor(height / MIN_TICK_SPACING));
   const maxValue = ticks.at(-1);
   const selectedBar = bars.find((bar) => bar.key === selectedKey);
 

@@ -20,8 +20,8 @@ test.each([
   [0.25, [0, 0.1, 0.2, 0.3]],
   [27.4, [0, 10, 20, 30]],
   [800, [0, 200, 400, 600, 800]],
-])('a maximum of %d gives the ticks %j', (maxValue, expected) => {
-  expect(buildTicks(maxValue)).toEqual(expected);
+])('a maximum of %d in at most 4 steps gives the ticks %j', (maxValue, expected) => {
+  expect(buildTicks(maxValue, 4)).toEqual(expected);
 });
 
 test("the library's plot coincides with the grid and the touch targets", () => {

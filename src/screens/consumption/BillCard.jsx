@@ -8,6 +8,7 @@ import { BAND_APPEARANCES } from '@/constants/bands';
 import { SPACING } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { usePeriodName } from '@/hooks/usePeriodName';
+import { roundBandEnergies } from '@/utils/consumptionItems';
 
 function BandRow({ band, kWh, costEur, sharePct }) {
   const { t } = useTranslation('consumption');
@@ -60,7 +61,7 @@ export function BillCard({ consumption: { totals, period }, style }) {
         </Text>
         {totals.estimateReasons.length > 0 && <Pill label={t('estimate.label')} tint="tintBlue" />}
       </Row>
-      {bill.bands.map((bandTotal) => (
+      {roundBandEnergies(bill.bands).map((bandTotal) => (
         <Fragment key={bandTotal.band}>
           <BandRow {...bandTotal} />
           <Divider />

@@ -83,6 +83,22 @@ test('lists the bands, the energy, the standing charge and the total', async () 
   expect(screen.getByLabelText('Total, €3.69')).toBeVisible();
 });
 
+test("the bands' rounded energies add up to the rounded total", async () => {
+  const [offpeak, peak] = TODAY_CONSUMPTION.totals.bill.bands;
+  await renderToday(
+    buildTotals(22.638, {
+      bands: [
+        { ...offpeak, kWh: 9.874 },
+        { ...peak, kWh: 12.764 },
+      ],
+    }),
+  );
+
+  expect(await screen.findByLabelText(/^Energy, 22.64 kWh/)).toBeVisible();
+  expect(screen.getByText(/^9.87 kWh/)).toBeVisible();
+  expect(screen.getByText(/^12.77 kWh/)).toBeVisible();
+});
+
 test('the euro toggle leads with the cost', async () => {
   const { user } = await renderConsumption();
 

@@ -43,7 +43,8 @@ export function GapNote({ consumption: { items, totals, period }, readingRange, 
 
   function describeEnd() {
     if (period.kind === 'day') {
-      return lastIndex < items.length - 1 && t('gaps.untilTime', { time: getReadingsEndTime(items) });
+      const time = getReadingsEndTime(items);
+      return time && t('gaps.untilTime', { time });
     }
     const isIncomplete = lastDate < getLastDate(period) && lastDate < getToday();
     return isIncomplete && t('gaps.untilDate', { date: formatDate(lastDate, 'd MMMM') });
@@ -53,7 +54,9 @@ export function GapNote({ consumption: { items, totals, period }, readingRange, 
     if (!hasReadings(totals)) return [t('gaps.wholePeriod')];
     if (!items.some(hasReadings)) return [t('gaps.dailyTotalOnly')];
     const sentences = [describeGaps(), describeStart(), describeEnd()].filter(Boolean);
-    if (sentences.length > 0 || totals.coverageRatio >= 1) return sentences;
+    // The item in progress is always a few minutes short.
+    const finishedItems = containsDate(period, getToday()) ? items.slice(0, lastIndex) : items;
+    if (sentences.length > 0 || finishedItems.every((item) => item.coverageRatio >= 1)) return sentences;
     return [t('gaps.coverage', { percent: formatPercent(floorCoverageRatio(totals.coverageRatio)) })];
   }
 

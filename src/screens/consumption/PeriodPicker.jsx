@@ -24,7 +24,7 @@ function MonthButton({ month, isSelected, disabled, onPress }) {
       onPress={onPress}
       style={[styles.month, isSelected && styles.selectedMonth, disabled && styles.disabledMonth]}
     >
-      <Text variant="strong" color={isSelected ? 'onBrand' : 'text'}>
+      <Text variant="strong" numberOfLines={1} adjustsFontSizeToFit color={isSelected ? 'onBrand' : 'text'}>
         {capitalize(formatDate(month.from, 'MMM'))}
       </Text>
     </Touchable>
@@ -74,7 +74,7 @@ export function PeriodPicker({ kind, date, readingRange: { firstDate, lastDate }
 const useStyles = createStyles((colors) => ({
   month: {
     flexGrow: 1,
-    minWidth: '22%',
+    flexBasis: '22%',
     minHeight: TOUCH_TARGET + SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',

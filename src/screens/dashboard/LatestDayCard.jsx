@@ -18,7 +18,7 @@ function BandLegend({ band, sharePct }) {
   const { colors } = useTheme();
   const { formatPercent } = useFormat();
   return (
-    <Row gap={6}>
+    <Row gap={6} style={styles.band}>
       <View style={[styles.swatch, { backgroundColor: colors[BAND_APPEARANCES[band].color] }]} />
       <Text variant="caption">
         {`${t(`bands.${band}`)} `}
@@ -39,6 +39,7 @@ export function LatestDayCard({ day: { date, items, totals } }) {
   const period = getPeriod('day', date);
   const bars = useConsumptionBars({ items, totals, period }, 'kWh');
   const hasHours = items.some(hasReadings);
+  const endTime = getReadingsEndTime(items);
   const openDay = () => openConsumption(hasHours ? 'day' : 'week', date);
 
   // The card is not one accessibility element, so that a screen reader reaches each bar. Its heading is the button.
@@ -58,13 +59,13 @@ export function LatestDayCard({ day: { date, items, totals } }) {
           {t('consumption:gaps.dailyTotalOnly')}
         </Text>
       )}
-      <Row gap={SPACING.xs} justify="space-between" wrap style={styles.legend}>
+      <Row gap={SPACING.xs} wrap style={styles.legend}>
         {totals.bill.bands.map((bandTotal) => (
           <BandLegend key={bandTotal.band} {...bandTotal} />
         ))}
-        {hasHours && !hasReadings(items.at(-1)) && (
-          <Text variant="caption" color="textSecondary">
-            {t('latestDay.until', { time: getReadingsEndTime(items) })}
+        {endTime && (
+          <Text variant="caption" color="textSecondary" style={styles.endTime}>
+            {t('latestDay.until', { time: endTime })}
           </Text>
         )}
       </Row>
@@ -84,6 +85,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingVertical: SPACING.sm,
   },
-  legend: { marginTop: 10, columnGap: SPACING.md },
+  legend: { marginTop: 10 },
+  band: { marginRight: SPACING.md },
+  endTime: { marginLeft: 'auto' },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

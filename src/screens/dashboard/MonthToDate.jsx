@@ -67,7 +67,7 @@ export function MonthToDate({ dashboard }) {
   const { monthToDate, budget, forecast } = dashboard;
   const { bill, coverageRatio, estimateReasons } = monthToDate;
   const notes = [
-    estimateReasons.length > 0 && t('consumption:estimate.label'),
+    estimateReasons.length > 0 && t('month.estimate'),
     bill.standingChargeEur > 0 && t('month.standingCharge', { amount: formatEuros(bill.standingChargeEur) }),
     coverageRatio < MIN_NORMAL_COVERAGE_RATIO &&
       t('month.coverage', { percent: formatPercent(floorCoverageRatio(coverageRatio)) }),
@@ -77,7 +77,7 @@ export function MonthToDate({ dashboard }) {
     <View style={styles.container}>
       <View>
         <Row gap={0} align="baseline" wrap style={styles.figures}>
-          <Text variant="display" color={heroColors.accent}>
+          <Text variant="display" color={heroColors.accent} style={styles.cost}>
             {formatEuros(bill.totalEur)}
           </Text>
           <Text variant="strong" color={heroColors.text}>
@@ -110,7 +110,8 @@ export function MonthToDate({ dashboard }) {
 
 const styles = StyleSheet.create({
   container: { gap: 10 },
-  figures: { columnGap: 10, marginTop: -SPACING.sm, pointerEvents: 'none' },
+  cost: { marginRight: 10 },
+  figures: { marginTop: -SPACING.sm, pointerEvents: 'none' },
   notes: { marginTop: -SPACING.xs },
   budget: { gap: SPACING.sm, minHeight: TOUCH_TARGET },
   outlook: { flex: 1 },

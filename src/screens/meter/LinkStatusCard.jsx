@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Card, Divider, IconBadge, Row, Text } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useMeterConsent, useUnlinkMeter } from '@/hooks/useMeterLink';
 import { translateError } from '@/locales/translateError';
@@ -16,7 +17,7 @@ const STATUS_BADGES = {
 
 function DetailRow({ label, value }) {
   return (
-    <Row accessible justify="space-between" wrap style={styles.detail}>
+    <Row accessible gap={SPACING.xs} justify="space-between" wrap>
       <Text color="textSecondary">{label}</Text>
       <Text variant="strong">{value}</Text>
     </Row>
@@ -91,5 +92,4 @@ export function LinkStatusCard({ link }) {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
-  detail: { rowGap: 0 },
 });
