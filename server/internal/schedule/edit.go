@@ -22,7 +22,8 @@ var (
 	ErrFinalStateRequired = apperror.New(http.StatusConflict, "final_state_required",
 		`finalState is required to remove the last "on" schedule of heating or hot water`)
 	ErrLimitReached = apperror.New(http.StatusConflict, "schedule_limit_reached",
-		fmt.Sprintf("a device has at most %d schedules", maxSchedulesPerDevice))
+		fmt.Sprintf("a device has at most %d schedules", maxSchedulesPerDevice),
+	).WithDetails(map[string]any{"limit": maxSchedulesPerDevice})
 )
 
 // CreateSchedule adds a user's schedule.

@@ -36,6 +36,7 @@ type simulator struct {
 // newSimulator returns an online radiator that is on at 19 °C.
 func newSimulator(schedules ...Schedule) *simulator {
 	radiator := device.Device{Type: gateway.TypeRadiator, Online: true, State: gateway.State{On: new(true), SetpointC: new(19.0)}}
+	radiator.Capabilities.Setpoint = &gateway.SetpointRange{MinC: 5, MaxC: 30, StepC: 0.5}
 	return &simulator{snapshot: snapshot{device: radiator, schedules: schedules, location: calendar.Paris}}
 }
 

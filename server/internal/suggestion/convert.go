@@ -7,7 +7,7 @@ import (
 	"voltine/server/internal/device"
 	"voltine/server/internal/locale"
 	"voltine/server/internal/money"
-	"voltine/server/internal/tariff"
+	"voltine/server/internal/suggestion/planner"
 )
 
 const kWhDecimalCount = 1
@@ -29,9 +29,9 @@ func convertSuggestion(stored suggestion, target device.Device, language locale.
 		SavingKWh:  proposal.SavedEnergy.KWh().Round(kWhDecimalCount),
 		MovedKWh:   proposal.MovedEnergy.KWh().Round(kWhDecimalCount),
 		Timeline: api.SuggestionTimeline{
-			Current:  convertPeriods(proposal.Timeline.Current),
-			Proposed: convertPeriods(proposal.Timeline.Proposed),
-			Offpeak:  convertPeriods(proposal.Timeline.Offpeak),
+			Current:  convertSpans(proposal.Timeline.Current),
+			Proposed: convertSpans(proposal.Timeline.Proposed),
+			Offpeak:  convertSpans(proposal.Timeline.Offpeak),
 		},
 		Status:     api.SuggestionStatus(stored.Status),
 		ScheduleID: stored.ScheduleID,
@@ -50,10 +50,10 @@ func convertSuggestion(stored suggestion, target device.Device, language locale.
 	return converted
 }
 
-func convertPeriods(periods []tariff.Period) []api.DaySpan {
-	spans := make([]api.DaySpan, len(periods))
-	for index, period := range periods {
-		spans[index] = api.DaySpan{StartMinute: int(period.Start), EndMinute: int(period.End)}
+func convertSpans(spans []planner.Span) []api.DaySpan {
+	converted := make([]api.DaySpan, len(spans))
+	for index, span := range spans {
+		converted[index] = api.DaySpan{StartMinute: span.StartMinute, EndMinute: span.EndMinute}
 	}
-	return spans
+	return converted
 }

@@ -40,9 +40,9 @@ func TestPlanDescribesTypicalDay(t *testing.T) {
 	actual := planSingleProposal(t, newHome(nil, newEveningWaterHeater()))
 
 	expected := Timeline{
-		Current:  []tariff.Period{{Start: 19 * 60, End: 21 * 60}},
-		Proposed: []tariff.Period{{Start: 3*60 + 30, End: 6 * 60}},
-		Offpeak:  []tariff.Period{{Start: 0, End: 6 * 60}, {Start: 22 * 60, End: 24 * 60}},
+		Current:  []Span{{19 * 60, 21 * 60}},
+		Proposed: []Span{{3*60 + 30, 6 * 60}},
+		Offpeak:  []Span{{0, 6 * 60}, {22 * 60, 24 * 60}},
 	}
 	assert.Equal(t, expected, actual.Timeline)
 	assert.Equal(t, Reason{Code: ReasonOffpeak, PeakPercent: 100, Time: 19 * 60}, actual.Reason)

@@ -7,11 +7,7 @@ import (
 
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/schedule"
-	"voltine/server/internal/tariff"
 )
-
-// usualLoadPercent is the share of the busiest slot's energy from which a slot is drawn on the timeline.
-const usualLoadPercent = 30
 
 // ReasonCode identifies the explanation of a proposal.
 type ReasonCode string
@@ -34,13 +30,6 @@ type Reason struct {
 	Time            calendar.TimeOfDay `json:"time,omitempty"`
 	DurationMinutes int                `json:"durationMinutes,omitempty"`
 	LossPercent     int                `json:"lossPercent,omitempty"`
-}
-
-// Timeline is a typical day before and after a proposal.
-type Timeline struct {
-	Current  []tariff.Period `json:"current"`
-	Proposed []tariff.Period `json:"proposed"`
-	Offpeak  []tariff.Period `json:"offpeak"`
 }
 
 // buildProposal compares the home's bills with the device's load before and after proposed.
@@ -68,7 +57,7 @@ func (m *model) buildProposal(proposed schedule.Schedule, loadBefore, loadAfter 
 	return Proposal{
 		Schedule:    proposed,
 		Reason:      reason,
-		Timeline:    Timeline{Current: listUsualPeriods(loadBefore), Proposed: listPeriods(proposed), Offpeak: bands.OffpeakPeriods},
+		Timeline:    buildTimeline(loadBefore, proposed, bands),
 		Saving:      scaleToMonth(before.cost-after.cost, runCount, weeklyRunCount).RoundToCent(),
 		SavedEnergy: scaleToMonth(max(solarGain, 0), runCount, weeklyRunCount),
 		MovedEnergy: scaleToMonth(loadBefore.computeExcess(loadAfter).sum(), runCount, weeklyRunCount),
@@ -84,31 +73,4 @@ func scaleToMonth[T ~int64](total T, runCount, weeklyRunCount int) T {
 func findTimeOfMaximum(values series) calendar.TimeOfDay {
 	profile := values.sumByTimeOfDay()
 	return getSlotStart(slices.Index(profile, slices.Max(profile)) / slotsPerHour * slotsPerHour)
-}
-
-func listUsualPeriods(load series) []tariff.Period {
-	profile := load.sumByTimeOfDay()
-	threshold := max(slices.Max(profile)*usualLoadPercent/100, 1)
-	var periods []tariff.Period
-	for slot, value := range profile {
-		if value < threshold {
-			continue
-		}
-		if slot == 0 || profile[slot-1] < threshold {
-			periods = append(periods, tariff.Period{Start: getSlotStart(slot)})
-		}
-		periods[len(periods)-1].End = getSlotStart(slot) + slotMinutes
-	}
-	return periods
-}
-
-// listPeriods returns the schedule's times within one day, split at midnight.
-func listPeriods(s schedule.Schedule) []tariff.Period {
-	if s.End == 0 {
-		return []tariff.Period{{Start: s.Start, End: calendar.MinutesPerDay}}
-	}
-	if s.End < s.Start {
-		return []tariff.Period{{End: s.End}, {Start: s.Start, End: calendar.MinutesPerDay}}
-	}
-	return []tariff.Period{{Start: s.Start, End: s.End}}
 }

@@ -47,7 +47,7 @@ func proposeEarlierWarmUp(m *model, template schedule.Schedule, isValid Schedule
 		}
 	}
 	best.Reason = Reason{Code: ReasonWarmUp, DurationMinutes: measured.slotCount * slotMinutes}
-	best.Timeline.Current = listPeriods(template)
+	best.Timeline.Current = listScheduleSpans(template)
 	return best, best.Saving > 0
 }
 
