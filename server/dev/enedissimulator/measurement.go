@@ -32,7 +32,8 @@ var resources = map[string]resource{
 func (s *Simulator) handleMeasurement(writer http.ResponseWriter, request *http.Request) {
 	from, fromErr := calendar.ParseDate(request.FormValue("dateDebut"))
 	to, toErr := calendar.ParseDate(request.FormValue("dateFin"))
-	call := Call{Resource: request.PathValue("resource"), MeterRef: request.FormValue("pointId"), Dates: calendar.Range{From: from, To: to}}
+	dates := calendar.Range{From: from, To: to}
+	call := Call{Resource: request.PathValue("resource"), MeterRef: request.FormValue("pointId"), Dates: dates}
 	s.processCall(request, call, func() reply {
 		resource, isKnown := resources[call.Resource]
 		if !isKnown || fromErr != nil || toErr != nil {

@@ -45,7 +45,8 @@ func (u *User) SendConsentCallback(query string) string {
 // CompleteConsent is SendConsentCallback with state and the authorisation id of the holder of sharedMeterRef.
 func (u *User) CompleteConsent(state, sharedMeterRef string) string {
 	u.T.Helper()
-	return u.SendConsentCallback(fmt.Sprintf("state=%s&autorisation_id=%d", state, enedissimulator.GetAuthorizationID(sharedMeterRef)))
+	authorizationID := enedissimulator.GetAuthorizationID(sharedMeterRef)
+	return u.SendConsentCallback(fmt.Sprintf("state=%s&autorisation_id=%d", state, authorizationID))
 }
 
 // LinkMeter goes through the whole consent. The first sync is then due.

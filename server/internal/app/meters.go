@@ -30,6 +30,7 @@ func (a *App) wireMeters() {
 	a.Meters = &meter.Service{
 		Store: a.Store, Readings: a.Readings, Limiter: a.limiter, Jobs: a.Jobs, Clock: a.options.Clock, Logger: a.options.Logger,
 	}
+	a.Accounts.AddDeletionListener(meter.RevokeLink)
 	a.handlers.ImportHandler = httpapi.ImportHandler{Imports: a.Imports}
 	a.handlers.MeterLinkHandler = httpapi.MeterLinkHandler{
 		Meters: a.Meters, ConsentReturnURL: cmp.Or(a.options.ConsentReturnURL, ConsentDeepLink),

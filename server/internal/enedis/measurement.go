@@ -106,8 +106,11 @@ func (c *Client) fetchPoints(ctx context.Context, resource, unit string, query Q
 			Points    []point `json:"points"`
 		} `json:"grandeur"`
 	}
-	parameters := url.Values{"pointId": {query.MeterRef}, "dateDebut": {query.Dates.From.String()}, "dateFin": {query.Dates.To.String()}}
-	if err := c.callAPI(ctx, http.MethodGet, "/mesure_synchrone_auto/v2/"+resource+"?"+parameters.Encode(), nil, &response); err != nil {
+	parameters := url.Values{
+		"pointId": {query.MeterRef}, "dateDebut": {query.Dates.From.String()}, "dateFin": {query.Dates.To.String()},
+	}
+	path := "/mesure_synchrone_auto/v2/" + resource + "?" + parameters.Encode()
+	if err := c.callAPI(ctx, http.MethodGet, path, nil, &response); err != nil {
 		return nil, fmt.Errorf("fetch %s from %s to %s: %w", resource, query.Dates.From, query.Dates.To, err)
 	}
 	if response.MeterRef != query.MeterRef {

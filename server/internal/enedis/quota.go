@@ -12,7 +12,7 @@ import (
 )
 
 const (
-	redisTimeout      = time.Second
+	redisTimeout      = 2 * time.Second
 	defaultSuspension = time.Minute
 	maxSuspension     = time.Hour
 )
@@ -72,7 +72,9 @@ func (q *quota) countRemainingCalls(ctx context.Context) (int, error) {
 }
 
 // takeTokens returns ErrQuotaExceeded while calls are suspended.
-func (q *quota) takeTokens(ctx context.Context, bucket string, limit redis_rate.Limit, tokenCount int) (*redis_rate.Result, error) {
+func (q *quota) takeTokens(
+	ctx context.Context, bucket string, limit redis_rate.Limit, tokenCount int,
+) (*redis_rate.Result, error) {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
 	suspensionCount, err := q.redis.Exists(ctx, q.keyPrefix+"suspended").Result()

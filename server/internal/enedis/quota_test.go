@@ -2,15 +2,18 @@ package enedis_test
 
 import (
 	"net/http"
+	"net/http/httptest"
 	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/go-redis/redis_rate/v10"
 	"github.com/google/uuid"
+	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"voltine/server/dev/enedissimulator"
 	"voltine/server/internal/enedis"
 )
 
@@ -54,5 +57,34 @@ func TestCallsResumeAfterRetryAfter(t *testing.T) {
 	config, callCount := startLimitingServer(t, "1")
 	client := newClient(t, config)
 
-	assert.Eventually(t, func() bool { return sendCall(t, client) != nil && callCount.Load() == 2 }, 30*time.Second, 50*time.Millisecond)
+	reachesServerTwice := func() bool { return sendCall(t, client) != nil && callCount.Load() == 2 }
+	assert.Eventually(t, reachesServerTwice, 30*time.Second, 50*time.Millisecond)
+}
+
+func startLimitedSimulator(t *testing.T) (url string) {
+	simulator := enedissimulator.New(enedissimulator.Options{Clock: clockwork.NewRealClock()})
+	simulator.GrantConsent(meterRef)
+	server := httptest.NewServer(simulator)
+	t.Cleanup(server.Close)
+	return server.URL
+}
+
+func TestReplicasStayWithinFiveCallsASecond(t *testing.T) {
+	config, namespace := enedissimulator.NewClientConfig(startLimitedSimulator(t)), uuid.NewString()
+	replicas := []*enedis.Client{newClientInNamespace(t, config, namespace), newClientInNamespace(t, config, namespace)}
+
+	for index := range 8 {
+		assert.NoError(t, sendCall(t, replicas[index%2]))
+	}
+}
+
+func TestClientWithoutLimitsExceedsTheSimulatedOnes(t *testing.T) {
+	client := newClient(t, enedissimulator.NewUnlimitedClientConfig(startLimitedSimulator(t)))
+
+	var err error
+	for callCount := 0; err == nil && callCount <= 1000; callCount++ {
+		err = sendCall(t, client)
+	}
+
+	assert.ErrorIs(t, err, enedis.ErrQuotaExceeded)
 }

@@ -15,7 +15,9 @@ type MeterLinkHandler struct {
 }
 
 // GetMeterLink serves GET /meter-link.
-func (h MeterLinkHandler) GetMeterLink(ctx context.Context, _ api.GetMeterLinkRequestObject) (api.GetMeterLinkResponseObject, error) {
+func (h MeterLinkHandler) GetMeterLink(
+	ctx context.Context, _ api.GetMeterLinkRequestObject,
+) (api.GetMeterLinkResponseObject, error) {
 	link, err := h.Meters.GetLink(ctx, getHome(ctx))
 	return api.GetMeterLink200JSONResponse(link), err
 }

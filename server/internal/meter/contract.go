@@ -50,7 +50,8 @@ func (s *Service) suggestOffpeakWindows(ctx context.Context, ref home.Ref, link 
 		return nil, err
 	}
 	today := ref.DateOf(s.Clock.Now())
-	if current := history.VersionOn(today).Tariff; current.Kind != tariff.KindPeakOffpeak || sharesOffpeakHours(current, contract, today) {
+	current := history.VersionOn(today).Tariff
+	if current.Kind != tariff.KindPeakOffpeak || sharesOffpeakHours(current, contract, today) {
 		return nil, nil
 	}
 	return tariff.ConvertWindows(contract.OffpeakWindows), nil

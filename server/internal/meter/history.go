@@ -33,7 +33,8 @@ func (s *Service) syncHistory(ctx context.Context, id uuid.UUID) error {
 			return err
 		}
 		now := s.Clock.Now()
-		link, err := s.Store.ClaimMeterHistory(ctx, database.ClaimMeterHistoryParams{ID: id, Now: now, LeaseEnd: now.Add(leaseDuration)})
+		claim := database.ClaimMeterHistoryParams{ID: id, Now: now, LeaseEnd: now.Add(leaseDuration)}
+		link, err := s.Store.ClaimMeterHistory(ctx, claim)
 		if database.IsNotFound(err) {
 			return nil
 		}

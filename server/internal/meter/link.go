@@ -68,3 +68,11 @@ func convertLink(link database.MeterLink) api.MeterLink {
 		IsHistoryComplete:  link.LastSyncAt != nil && link.HistoryFrom >= link.HistoryTo,
 	}
 }
+
+// RevokeLink stops the sync of a deleted account and frees its meter. It is an account.DeletionListener.
+func RevokeLink(ctx context.Context, queries *database.Queries, homeID uuid.UUID) error {
+	if err := queries.RevokeMeterLink(ctx, homeID); err != nil {
+		return fmt.Errorf("revoke meter link of home %s: %w", homeID, err)
+	}
+	return nil
+}

@@ -9,6 +9,7 @@ import (
 
 	"voltine/server/api"
 	"voltine/server/internal/apitest"
+	"voltine/server/internal/meter"
 )
 
 func TestUnlinkKeepsTheReadingsAndStopsTheSync(t *testing.T) {
@@ -55,4 +56,22 @@ func TestContractOffpeakHoursAreSuggestedOnlyWhenTheyDiffer(t *testing.T) {
 			assert.Equal(t, expected, f.getLink().SuggestedOffpeakWindows)
 		})
 	}
+}
+
+func TestDeletedAccountIsNotSynced(t *testing.T) {
+	f := newSyncedFixture(t, newMeter())
+	f.user.Delete("/account").RequireStatus(http.StatusNoContent)
+
+	assert.Zero(t, f.countCalls(func() {
+		f.syncAfter(24 * time.Hour)
+		f.RunJob(meter.HistoryJobName)
+	}))
+}
+
+func TestDeletedAccountFreesTheMeter(t *testing.T) {
+	f := newLinkedFixture(t, newMeter())
+	f.user.Delete("/account").RequireStatus(http.StatusNoContent)
+	nextUser := f.SignUpWithHome()
+
+	assert.Equal(t, "active", nextUser.CompleteConsent(nextUser.StartConsent(meterRef), meterRef))
 }

@@ -9,16 +9,14 @@ import (
 
 // Errors about a whole file.
 var (
-	ErrTooLarge = apperror.New(http.StatusRequestEntityTooLarge, "file_too_large", "file exceeds 20 MB").
-			WithDetails(map[string]any{"limitMegabytes": MaxFileBytes / megabyte})
-	ErrUnzippedTooLarge = apperror.New(http.StatusRequestEntityTooLarge, "file_unzipped_too_large", "file exceeds 200 MB when unzipped").
-				WithDetails(map[string]any{"limitMegabytes": maxUnzippedBytes / megabyte})
-	ErrTooManyRows    = newError("file_too_many_rows", "file has more than 1,000,000 readings")
-	ErrCorrupt        = newError("file_corrupt", "file is truncated, encrypted or malformed")
-	ErrUnknownLayout  = newError("file_unknown_layout", "file has no header row of a known Enedis or EDF layout")
-	ErrIndexLayout    = newError("file_holds_indexes", "file holds cumulative meter indexes, not a load curve or daily totals")
-	ErrNoReadings     = newError("file_no_readings", "file has no row with a value")
-	ErrMultipleMeters = newError("file_multiple_meters", "file holds readings of more than one meter")
+	ErrTooLarge         = newSizeError("file_too_large", "file", MaxFileBytes)
+	ErrUnzippedTooLarge = newSizeError("file_unzipped_too_large", "unzipped content", maxUnzippedBytes)
+	ErrTooManyRows      = newError("file_too_many_rows", "file has more than 1,000,000 readings")
+	ErrCorrupt          = newError("file_corrupt", "file is truncated, encrypted or malformed")
+	ErrUnknownLayout    = newError("file_unknown_layout", "file has no header row of a known Enedis or EDF layout")
+	ErrIndexLayout      = newError("file_holds_indexes", "file holds cumulative meter indexes, not a load curve or daily totals")
+	ErrNoReadings       = newError("file_no_readings", "file has no row with a value")
+	ErrMultipleMeters   = newError("file_multiple_meters", "file holds readings of more than one meter")
 )
 
 // Errors about one row. Their details hold the line number and the cell's value.
@@ -27,7 +25,7 @@ var (
 	ErrAmbiguousDate   = newError("file_ambiguous_date", "date can be day/month or month/day; write it as YYYY-MM-DD")
 	ErrDateOutOfRange  = newError("file_date_out_of_range", "date is before 2005 or in the future")
 	ErrInvalidNumber   = newError("file_invalid_number", "value is not a number")
-	ErrAmbiguousNumber = newError("file_ambiguous_number", "comma or point in the value has more than one reading; import the original file")
+	ErrAmbiguousNumber = newError("file_ambiguous_number", "comma or point in the value is ambiguous; import the original file")
 	ErrValueOutOfRange = newError("file_value_out_of_range", "value is negative or too high for a household meter")
 	ErrUnsupportedUnit = newError("file_unsupported_unit", "unit is not that of a load curve or of daily totals")
 	ErrInvalidInterval = newError("file_invalid_interval", "interval is not an aligned step of 5, 10, 15, 30 or 60 minutes")
@@ -36,6 +34,12 @@ var (
 
 func newError(code, message string) *apperror.Error {
 	return apperror.New(http.StatusUnprocessableEntity, code, message)
+}
+
+func newSizeError(code, subject string, limitBytes int) *apperror.Error {
+	limitMegabytes := limitBytes / megabyte
+	err := apperror.New(http.StatusRequestEntityTooLarge, code, fmt.Sprintf("%s exceeds %d MB", subject, limitMegabytes))
+	return err.WithDetails(map[string]any{"limitMegabytes": limitMegabytes})
 }
 
 // newRowError returns a copy of cause that names line and the first 40 characters of value.

@@ -3,6 +3,7 @@ package meterfile_test
 import (
 	"archive/zip"
 	"bytes"
+	"context"
 	"strings"
 	"testing"
 
@@ -10,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"voltine/server/internal/apperror"
+	"voltine/server/internal/calendar"
 	"voltine/server/internal/meterfile"
 )
 
@@ -92,4 +94,13 @@ func TestUnreadableRowNamesItsLineAndValue(t *testing.T) {
 			assert.Equal(t, map[string]any{"line": testCase.expectedLine, "value": testCase.expectedValue}, actual.Details)
 		})
 	}
+}
+
+func TestParseStopsWithItsContext(t *testing.T) {
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	_, err := meterfile.Parse(ctx, []byte(originalCSV), calendar.Paris, now)
+
+	assert.ErrorIs(t, err, context.Canceled)
 }

@@ -3,6 +3,7 @@ package meterfile_test
 import (
 	"archive/zip"
 	"bytes"
+	"context"
 	"fmt"
 	"strings"
 	"testing"
@@ -21,7 +22,8 @@ const meterRef = "01234567890123"
 var now = time.Date(2026, time.June, 15, 12, 0, 0, 0, time.UTC)
 
 func buildLegacyCSV(rows ...string) string {
-	return "\ufeffIdentifiant PRM;Type de donnees;Date de debut;Date de fin;Grandeur physique;Grandeur metier;Etape metier;Unite;Pas en minutes\n" +
+	return "\ufeffIdentifiant PRM;Type de donnees;Date de debut;Date de fin;" +
+		"Grandeur physique;Grandeur metier;Etape metier;Unite;Pas en minutes\n" +
 		meterRef + ";Courbe de charge;01/01/2025;31/12/2025;Energie active;Consommation;Comptage Brut;W;\n" +
 		"Horodate;Valeur\n" + strings.Join(rows, "\n") + "\n"
 }
@@ -91,7 +93,7 @@ func buildZIP(t testing.TB, contentByName map[string]string) string {
 }
 
 func parse(content string) (meterfile.File, error) {
-	return meterfile.Parse([]byte(content), calendar.Paris, now)
+	return meterfile.Parse(context.Background(), []byte(content), calendar.Paris, now)
 }
 
 func mustParse(t testing.TB, content string) meterfile.File {
@@ -105,7 +107,8 @@ func mustParse(t testing.TB, content string) meterfile.File {
 func formatIntervals(batch reading.Batch) []string {
 	var lines []string
 	for _, interval := range batch.Intervals {
-		lines = append(lines, fmt.Sprint(interval.Start.UTC().Format("01-02T15:04Z "), interval.Duration.Minutes(), interval.Energy.KWh()))
+		start := interval.Start.UTC().Format("01-02T15:04Z ")
+		lines = append(lines, fmt.Sprint(start, interval.Duration.Minutes(), interval.Energy.KWh()))
 	}
 	return lines
 }

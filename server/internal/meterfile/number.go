@@ -69,6 +69,9 @@ func (t *table) readValue(column int, valueUnit unit) (float64, error) {
 
 // parseNumber accepts a decimal comma or point. Spaces, and the other mark when it comes first, separate thousands.
 func parseNumber(text string) (float64, error) {
+	if integer, err := strconv.Atoi(text); err == nil {
+		return float64(integer), nil
+	}
 	thousandsSeparator := ','
 	if strings.LastIndexByte(text, ',') > strings.LastIndexByte(text, '.') {
 		thousandsSeparator = '.'

@@ -6,6 +6,7 @@ package meterfile
 
 import (
 	"bytes"
+	"context"
 	"errors"
 	"time"
 
@@ -21,15 +22,15 @@ const (
 )
 
 // Parse reads a CSV, XLSX or ZIP file. Times without an offset are wall-clock times in location.
-// now bounds the accepted dates. Every error is one of this package's *apperror.Error values.
-func Parse(content []byte, location *time.Location, now time.Time) (File, error) {
+// now bounds the accepted dates. Every error but that of ctx is one of this package's *apperror.Error values.
+func Parse(ctx context.Context, content []byte, location *time.Location, now time.Time) (File, error) {
 	if len(content) > MaxFileBytes {
 		return File{}, ErrTooLarge
 	}
 	if len(content) == 0 {
 		return File{}, ErrNoReadings
 	}
-	dayFirst := parser{location: location, today: calendar.DateOf(now, location), dateLayouts: dayFirstLayouts}
+	dayFirst := parser{ctx: ctx, location: location, today: calendar.DateOf(now, location), dateLayouts: dayFirstLayouts}
 	monthFirst := dayFirst
 	monthFirst.dateLayouts = monthFirstLayouts
 
@@ -44,6 +45,7 @@ func Parse(content []byte, location *time.Location, now time.Time) (File, error)
 
 // parser accumulates the readings of every table of one file.
 type parser struct {
+	ctx      context.Context
 	location *time.Location
 	today    calendar.Date
 	// dateLayouts are the numeric date layouts, all with the same order of day and month.
@@ -67,6 +69,8 @@ func (p *parser) parse(content []byte) (File, error) {
 		err = p.readCSV(bytes.NewReader(content))
 	}
 	switch {
+	case p.ctx.Err() != nil:
+		return File{}, p.ctx.Err()
 	case err != nil:
 		return File{}, err
 	case p.hasKnownTable:

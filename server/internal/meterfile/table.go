@@ -62,9 +62,9 @@ func (t *table) findLayout() *layout {
 	return nil
 }
 
-// nextRow advances to the next non-blank row. It returns false at the end or after setting t.err.
+// nextRow advances to the next non-blank row. It returns false at the end, on cancellation or after setting t.err.
 func (t *table) nextRow() bool {
-	for {
+	for t.parser.ctx.Err() == nil {
 		var err error
 		if t.cells, t.line, err = t.readRow(); err != nil {
 			if !errors.Is(err, io.EOF) {
@@ -76,6 +76,7 @@ func (t *table) nextRow() bool {
 			return true
 		}
 	}
+	return false
 }
 
 // nextDataRow advances to the next row with a digit in timeColumn.

@@ -67,8 +67,8 @@ func (t *table) readDateOrTime(column int) (timestamp, error) {
 func (p *timestampParser) parse(text string, line int) (timestamp, bool) {
 	var parsed timestamp
 	dateText := text
-	if colonIndex := strings.IndexByte(text, ':'); colonIndex >= 0 {
-		timeIndex := strings.LastIndexAny(text[:colonIndex], " Tt") + 1
+	if untilHour, _, hasTime := strings.Cut(text, ":"); hasTime {
+		timeIndex := strings.LastIndexAny(untilHour, " Tt") + 1
 		var isValid bool
 		if parsed, isValid = p.parseTime(text[timeIndex:]); !isValid || timeIndex == 0 {
 			return parsed, isValid

@@ -45,8 +45,11 @@ func (s *Service) DeleteReadings(ctx context.Context, homeID uuid.UUID, dates ca
 	return dayCount, err
 }
 
-func listImportedDates(ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates calendar.Range) ([]calendar.Date, error) {
-	found, err := queries.ListImportedDates(ctx, database.ListImportedDatesParams{HomeID: homeID, FromDate: dates.From, ToDate: dates.To})
+func listImportedDates(
+	ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates calendar.Range,
+) ([]calendar.Date, error) {
+	params := database.ListImportedDatesParams{HomeID: homeID, FromDate: dates.From, ToDate: dates.To}
+	found, err := queries.ListImportedDates(ctx, params)
 	if err != nil {
 		return nil, fmt.Errorf("list imported dates of home %s: %w", homeID, err)
 	}

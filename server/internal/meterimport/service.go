@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/http"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
@@ -19,8 +20,11 @@ import (
 	"voltine/server/internal/reading"
 )
 
-// maxConcurrentImports bounds the memory and the CPU that imports take from other requests.
-const maxConcurrentImports = 2
+// These bound the memory and the CPU that imports take from other requests.
+const (
+	maxConcurrentImports = 2
+	parseTimeout         = 20 * time.Second
+)
 
 var errMeterMismatch = apperror.New(http.StatusConflict, "meter_mismatch",
 	"the file's meter number differs from the home's; set confirmMeter to import it")
@@ -39,13 +43,17 @@ func NewService(store *database.Store, readings *reading.Service, clock clockwor
 }
 
 // ImportFile stores all of content or none of it. Without isMeterConfirmed, it refuses a file of another meter.
-func (s *Service) ImportFile(ctx context.Context, ref home.Ref, content []byte, isMeterConfirmed bool) (api.ImportSummary, error) {
+func (s *Service) ImportFile(
+	ctx context.Context, ref home.Ref, content []byte, isMeterConfirmed bool,
+) (api.ImportSummary, error) {
 	if err := s.concurrency.Acquire(ctx, 1); err != nil {
 		return api.ImportSummary{}, fmt.Errorf("wait for other imports: %w", err)
 	}
 	defer s.concurrency.Release(1)
 
-	file, err := meterfile.Parse(content, ref.Location, s.clock.Now())
+	parseContext, cancel := context.WithTimeout(ctx, parseTimeout)
+	defer cancel()
+	file, err := meterfile.Parse(parseContext, content, ref.Location, s.clock.Now())
 	if err != nil {
 		return api.ImportSummary{}, err
 	}

@@ -103,7 +103,8 @@ func TestFileOfAnotherMeterThanTheLinkedOneNeedsConfirmation(t *testing.T) {
 func TestConfirmedMeterNeedsNoSecondConfirmation(t *testing.T) {
 	user := signUp(t)
 	importFile(user, twoDayFile)
-	user.PostFile("/imports?confirmMeter=true", buildFile(otherMeterRef, "2026-11-01", "2026-11-02")).RequireStatus(http.StatusCreated)
+	otherFile := buildFile(otherMeterRef, "2026-11-01", "2026-11-02")
+	user.PostFile("/imports?confirmMeter=true", otherFile).RequireStatus(http.StatusCreated)
 
 	importFile(user, buildFile(otherMeterRef, "2026-11-02", "2026-11-03"))
 

@@ -2,6 +2,7 @@ package meterimport
 
 import (
 	"slices"
+	"time"
 
 	"voltine/server/api"
 	"voltine/server/internal/calendar"
@@ -31,8 +32,14 @@ func summarizeFile(file meterfile.File, ref home.Ref) api.ImportSummary {
 // sumBatch returns the batch's dates and energy. A day with both a curve and a total counts the larger, as the charts do.
 func sumBatch(batch reading.Batch, ref home.Ref) (dates []calendar.Date, total energy.MilliwattHours) {
 	energyByDate := map[calendar.Date]energy.MilliwattHours{}
+	var date calendar.Date
+	var dayEnd time.Time
 	for _, interval := range batch.Intervals {
-		energyByDate[ref.DateOf(interval.Start)] += interval.Energy
+		if !interval.Start.Before(dayEnd) {
+			date = ref.DateOf(interval.Start)
+			dayEnd = (date + 1).Start(ref.Location)
+		}
+		energyByDate[date] += interval.Energy
 	}
 	for _, day := range batch.DailyTotals {
 		energyByDate[day.Date] = max(energyByDate[day.Date], day.Energy)
