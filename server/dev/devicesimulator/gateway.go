@@ -64,7 +64,9 @@ type Gateway struct {
 }
 
 // Connect starts a gateway, which announces devices.
-func Connect(ctx context.Context, dialer Dialer, credential Credential, protocol gateway.Protocol, devices ...Device) (*Gateway, error) {
+func Connect(
+	ctx context.Context, dialer Dialer, credential Credential, protocol gateway.Protocol, devices ...Device,
+) (*Gateway, error) {
 	g := &Gateway{username: credential.Username, dialect: dialectsByProtocol[protocol], isOnline: true}
 	for _, device := range devices {
 		g.devices = append(g.devices, &device)

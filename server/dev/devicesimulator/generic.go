@@ -40,7 +40,11 @@ func (genericDialect) encodeState(device *Device) []gateway.Message {
 
 func encodeGenericState(device *Device, commandID int) []gateway.Message {
 	state := genericState{
-		State: device.State, Online: !device.IsOffline, IndexWh: device.IndexWh, SerialNumber: device.SerialNumber, CommandID: commandID,
+		State:        device.State,
+		Online:       !device.IsOffline,
+		IndexWh:      device.IndexWh,
+		SerialNumber: device.SerialNumber,
+		CommandID:    commandID,
 	}
 	return []gateway.Message{newRetainedMessage("devices/"+device.ID+"/state", state)}
 }

@@ -31,7 +31,7 @@ func (d MQTTDialer) Dial(ctx context.Context, credential Credential, peer Peer) 
 	linkCtx := context.Background() // The link outlives the request that creates it.
 	connected := make(chan struct{})
 	signalConnected := sync.OnceFunc(func() { close(connected) })
-	subscription := paho.SubscribeOptions{Topic: gateway.FormatTopicPrefix(credential.Username) + "/#", NoLocal: true}
+	subscriptions := []paho.SubscribeOptions{{Topic: gateway.FormatTopicPrefix(credential.Username) + "/#", NoLocal: true}}
 	account := cmp.Or(d.Account, credential)
 	configuration := autopaho.ClientConfig{
 		ServerUrls:       []*url.URL{d.URL},
@@ -41,7 +41,7 @@ func (d MQTTDialer) Dial(ctx context.Context, credential Credential, peer Peer) 
 		ReconnectBackoff: autopaho.NewConstantBackoff(reconnectDelay),
 		OnConnectionUp: func(connection *autopaho.ConnectionManager, _ *paho.Connack) {
 			go func() {
-				if _, err := connection.Subscribe(linkCtx, &paho.Subscribe{Subscriptions: []paho.SubscribeOptions{subscription}}); err == nil {
+				if _, err := connection.Subscribe(linkCtx, &paho.Subscribe{Subscriptions: subscriptions}); err == nil {
 					peer.HandleConnection(mqttLink{connection})
 					signalConnected()
 				}

@@ -50,7 +50,9 @@ func (u *User) CreateConnection(protocol gateway.Protocol) api.GatewayConnection
 }
 
 // ConnectGateway creates a connection and waits until it is online and has announced devices.
-func (u *User) ConnectGateway(dialer devicesimulator.Dialer, protocol gateway.Protocol, devices ...devicesimulator.Device) *Gateway {
+func (u *User) ConnectGateway(
+	dialer devicesimulator.Dialer, protocol gateway.Protocol, devices ...devicesimulator.Device,
+) *Gateway {
 	u.T.Helper()
 	connection := u.CreateConnection(protocol)
 	credential := devicesimulator.Credential{Username: connection.Username, Password: *connection.Password}

@@ -34,6 +34,7 @@ func (a *App) wireDevices() {
 		PublicURL:      a.options.BrokerPublicURL,
 		CommandTimeout: a.options.CommandTimeout,
 	})
+	a.Accounts.AddPurgeListener(a.Devices.RemoveHomeConnections)
 	a.handlers.GatewayHandler = httpapi.GatewayHandler{Devices: a.Devices, Queries: a.Store.Queries}
 	a.handlers.DeviceHandler = httpapi.DeviceHandler{Devices: a.Devices, Queries: a.Store.Queries}
 	a.handlers.LiveReaderHandler = httpapi.LiveReaderHandler{Devices: a.Devices}

@@ -87,7 +87,9 @@ func findAnnounced(announced []api.AnnouncedDevice, connectionID *uuid.UUID, tex
 	return nameMatches
 }
 
-func (s *Service) insertUnannounced(ctx context.Context, queries *database.Queries, homeID uuid.UUID, address gatewayAddress) error {
+func (s *Service) insertUnannounced(
+	ctx context.Context, queries *database.Queries, homeID uuid.UUID, address gatewayAddress,
+) error {
 	connection, err := getConnection(ctx, queries, homeID, address.connectionID)
 	if err != nil {
 		return err

@@ -16,7 +16,7 @@ import (
 var (
 	ErrNotFound            = apperror.NewNotFound("device")
 	ErrOffline             = apperror.New(http.StatusConflict, "device_offline", "the device is offline")
-	ErrCommandNotConfirmed = apperror.New(http.StatusGatewayTimeout, "command_not_confirmed", "the device did not acknowledge the command")
+	ErrCommandNotConfirmed = apperror.New(http.StatusGatewayTimeout, "command_not_confirmed", "the command was not acknowledged")
 	ErrBrokerUnavailable   = apperror.New(http.StatusServiceUnavailable, "broker_unavailable", "the MQTT broker is unreachable")
 )
 

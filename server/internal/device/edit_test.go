@@ -16,7 +16,8 @@ import (
 )
 
 func postDevice(user *apitest.User, gatewayID string, connectionID *uuid.UUID) apitest.Response {
-	return user.Post("/devices", api.DeviceInput{Type: api.DeviceTypeOther, Name: "New", GatewayID: gatewayID, ConnectionID: connectionID})
+	input := api.DeviceInput{Type: api.DeviceTypeOther, Name: "New", GatewayID: gatewayID, ConnectionID: connectionID}
+	return user.Post("/devices", input)
 }
 
 func TestCreateDeviceResolvesFriendlyNameToAddress(t *testing.T) {
@@ -33,7 +34,11 @@ func TestCreateDeviceRefusesUnusableGatewayID(t *testing.T) {
 	f.user.ConnectGateway(f.dialer, gateway.ProtocolShelly, relay)
 	f.user.ConnectGateway(f.dialer, gateway.ProtocolShelly, relay)
 
-	for gatewayID, expected := range map[string]string{heater.ID: "already_added", relay.ID: "ambiguous", "switch:9": "not_announced"} {
+	for gatewayID, expected := range map[string]string{
+		heater.ID:  "already_added",
+		relay.ID:   "ambiguous",
+		"switch:9": "not_announced",
+	} {
 		assert.Equal(t, map[string]string{"gatewayId": expected}, postDevice(f.user, gatewayID, nil).RequireFieldErrors())
 	}
 }

@@ -43,7 +43,9 @@ func newFixture(t testing.TB, protocol gateway.Protocol, simulated devicesimulat
 	return addHome(apitest.NewServer(t, append(options, apitest.UseMemoryBroker(broker))...), broker, protocol, simulated)
 }
 
-func addHome(server *apitest.Server, dialer devicesimulator.Dialer, protocol gateway.Protocol, simulated devicesimulator.Device) fixture {
+func addHome(
+	server *apitest.Server, dialer devicesimulator.Dialer, protocol gateway.Protocol, simulated devicesimulator.Device,
+) fixture {
 	f := fixture{server: server, dialer: dialer, user: server.SignUpWithHome()}
 	f.gateway = f.user.ConnectGateway(dialer, protocol, simulated)
 	f.device = f.gateway.AddDevice(simulated)

@@ -114,7 +114,9 @@ func saveStatus(ctx context.Context, queries *database.Queries, change *connecti
 	})
 }
 
-func (s *Service) saveAddedDevice(ctx context.Context, queries *database.Queries, change *connectionChange, device *deviceChange) error {
+func (s *Service) saveAddedDevice(
+	ctx context.Context, queries *database.Queries, change *connectionChange, device *deviceChange,
+) error {
 	if device.added == nil {
 		return nil
 	}

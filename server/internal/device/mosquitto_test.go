@@ -4,18 +4,22 @@ import (
 	"fmt"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"voltine/server/dev/devicesimulator"
+	"voltine/server/internal/account"
 	"voltine/server/internal/apitest"
 	"voltine/server/internal/device"
 	"voltine/server/internal/gateway"
 	"voltine/server/internal/gateway/brokertest"
 )
 
-func newMosquittoFixture(t testing.TB, protocol gateway.Protocol, simulated devicesimulator.Device) (fixture, *brokertest.Mosquitto) {
+func newMosquittoFixture(
+	t testing.TB, protocol gateway.Protocol, simulated devicesimulator.Device,
+) (fixture, *brokertest.Mosquitto) {
 	mosquitto := brokertest.Start(t)
 	server := apitest.NewServer(t, apitest.UseMosquitto(mosquitto))
 	return addHome(server, devicesimulator.MQTTDialer{URL: mosquitto.PublicURL}, protocol, simulated), mosquitto
@@ -94,6 +98,16 @@ func TestRevocationIsFinishedByItsJobOnceTheBrokerReturns(t *testing.T) {
 	require.True(t, mosquitto.HasUser(f.gateway.Connection.Username))
 
 	f.server.RunJob(device.RevocationJobName)
+
+	assert.False(t, mosquitto.HasUser(f.gateway.Connection.Username))
+}
+
+func TestAccountPurgeRevokesItsCredentials(t *testing.T) {
+	f, mosquitto := newMosquittoFixture(t, gateway.ProtocolGeneric, heater)
+	f.user.Delete("/account").RequireStatus(http.StatusNoContent)
+
+	f.server.Clock.Advance(time.Hour)
+	f.server.RunJob(account.PurgeJobName)
 
 	assert.False(t, mosquitto.HasUser(f.gateway.Connection.Username))
 }

@@ -97,13 +97,20 @@ func recordReadings(ctx context.Context, queries *database.Queries, previous Dev
 	return queries.UpdateDeviceRecording(ctx, params)
 }
 
+// newReading returns an empty reading for the hour that contains part.
+func (d Device) newReading(part meterindex.Span) Reading {
+	return Reading{DeviceID: d.ID, Start: part.Start.Truncate(time.Hour), IsMetered: d.Capabilities.Metering}
+}
+
 func (d Device) measureIncrease(increase meterindex.Span) []Reading {
 	if !d.Capabilities.Metering {
 		return nil
 	}
 	var readings []Reading
 	for _, part := range increase.Split(time.Hour) {
-		readings = append(readings, Reading{DeviceID: d.ID, Start: part.Start.Truncate(time.Hour), Energy: part.Energy, IsMetered: true})
+		hour := d.newReading(part)
+		hour.Energy = part.Energy
+		readings = append(readings, hour)
 	}
 	return readings
 }
@@ -117,7 +124,8 @@ func (d Device) measureTime(span meterindex.Span, hasIndex bool) []Reading {
 	var readings []Reading
 	for _, part := range span.Split(time.Hour) {
 		duration := part.End.Sub(part.Start)
-		hour := Reading{DeviceID: d.ID, Start: part.Start.Truncate(time.Hour), IsMetered: d.Capabilities.Metering, ObservedTime: duration}
+		hour := d.newReading(part)
+		hour.ObservedTime = duration
 		if isTrue(d.State.On) {
 			hour.OnTime = duration
 		}

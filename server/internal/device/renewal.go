@@ -36,7 +36,8 @@ func (s *Service) updateRenewal(ctx context.Context, device Device, isRenewing b
 	if !device.descriptor.NeedsRenewal {
 		return nil
 	}
-	if err := s.store.UpdateDeviceRenewal(ctx, database.UpdateDeviceRenewalParams{ID: device.ID, IsRenewing: isRenewing}); err != nil {
+	params := database.UpdateDeviceRenewalParams{ID: device.ID, IsRenewing: isRenewing}
+	if err := s.store.UpdateDeviceRenewal(ctx, params); err != nil {
 		return fmt.Errorf("update renewal of device %s: %w", device.ID, err)
 	}
 	return nil

@@ -18,7 +18,8 @@ import (
 // saveReading stores one hour of the fixture's device, on a day of January 2027.
 func (f fixture) saveReading(day, hour int, values device.Reading) {
 	values.DeviceID, values.Start = f.device.ID, time.Date(2027, time.January, day, hour, 0, 0, 0, f.user.Home.Location)
-	require.NoError(f.user.T, device.SaveReadings(f.user.T.Context(), f.server.Store.Queries, f.user.Home.ID, []device.Reading{values}))
+	err := device.SaveReadings(f.user.T.Context(), f.server.Store.Queries, f.user.Home.ID, []device.Reading{values})
+	require.NoError(f.user.T, err)
 }
 
 // getUsage prices at €0.25, and at €0.17 from 22:00 to 06:00.

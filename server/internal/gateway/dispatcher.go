@@ -60,7 +60,8 @@ func (d *Dispatcher) EnqueueMessage(ctx context.Context, message Message) bool {
 	}
 	byteCount := len(message.Topic) + len(message.Payload)
 	tokenCount := 1 + byteCount/bytesPerToken
-	if byteCount > maxMessageBytes || queue.tokenCount+tokenCount > burstTokenCount || !queue.limiter.AllowN(time.Now(), tokenCount) {
+	isQueueFull := queue.tokenCount+tokenCount > burstTokenCount
+	if byteCount > maxMessageBytes || isQueueFull || !queue.limiter.AllowN(time.Now(), tokenCount) {
 		return false
 	}
 	queue.messages = append(queue.messages, message)

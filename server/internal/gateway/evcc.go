@@ -62,7 +62,8 @@ func (a evccAdapter) DecodeMessage(message Message, announced []Descriptor) (Rep
 	}
 	report := Report{Updates: []Update{update}}
 	// A site without panels or a battery also publishes a battery mode and zeros.
-	isSiteDefault := strings.HasPrefix(message.Topic, "site/batteryMode") || strings.HasPrefix(message.Topic, "site/") && value == "0"
+	isSiteDefault := strings.HasPrefix(message.Topic, "site/batteryMode") ||
+		strings.HasPrefix(message.Topic, "site/") && value == "0"
 	if value != "" && !isSiteDefault {
 		report.Announced = []Descriptor{device}
 	}

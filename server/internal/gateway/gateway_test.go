@@ -47,7 +47,8 @@ func TestMergeKeepsFieldsThatTheUpdateOmits(t *testing.T) {
 }
 
 func TestMergeDerivesSwitchStateFromPilotWireMode(t *testing.T) {
-	for mode, expected := range map[PilotWireMode]bool{ModeComfort: true, ModeEco: true, ModeFrostProtection: false, ModeOff: false} {
+	expectedByMode := map[PilotWireMode]bool{ModeComfort: true, ModeEco: true, ModeFrostProtection: false, ModeOff: false}
+	for mode, expected := range expectedByMode {
 		assert.Equal(t, &expected, State{}.Merge(State{Mode: mode}).On, mode)
 	}
 }

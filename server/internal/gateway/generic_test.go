@@ -31,7 +31,8 @@ func TestGenericInventoryShortensAndCleansNames(t *testing.T) {
 }
 
 func TestGenericStateCarriesIndexAndCommandID(t *testing.T) {
-	actual := decodeUpdate(t, ProtocolGeneric, "devices/tank/state", `{"commandId":42,"on":true,"indexWh":1500.5,"serialNumber":"A1"}`)
+	actual := decodeUpdate(t, ProtocolGeneric, "devices/tank/state",
+		`{"commandId":42,"on":true,"indexWh":1500.5,"serialNumber":"A1"}`)
 
 	index := &meterindex.Index{Total: 1_500_500, SerialNumber: "A1"}
 	assert.Equal(t, Update{GatewayID: "tank", CommandID: 42, State: State{On: new(true)}, Index: index}, actual)
@@ -45,7 +46,9 @@ func TestGenericStateDropsImplausibleValues(t *testing.T) {
 }
 
 func TestGenericCommandCarriesTimer(t *testing.T) {
-	topic, payload := encodeCommand(ProtocolGeneric, Descriptor{GatewayID: "tank"}, Command{Action: ActionOn, RevertAfter: time.Minute})
+	command := Command{Action: ActionOn, RevertAfter: time.Minute}
+
+	topic, payload := encodeCommand(ProtocolGeneric, Descriptor{GatewayID: "tank"}, command)
 
 	assert.Equal(t, "gw/user/devices/tank/command", topic)
 	assert.JSONEq(t, `{"commandId":42,"action":"on","revertAfterSeconds":60}`, payload)

@@ -18,7 +18,8 @@ func TestShellyIsAskedForItsStatusWhenItConnects(t *testing.T) {
 
 func TestShellyStatusIsReadFromEachOfItsTopics(t *testing.T) {
 	const status = `{"id":0,"output":true,"apower":2180.6,"aenergy":{"total":1234.567,"by_minute":[1,2,3]}}`
-	expected := Update{GatewayID: "switch:0", State: State{On: new(true), PowerW: new(2181)}, Index: &meterindex.Index{Total: 1_234_567}}
+	index := &meterindex.Index{Total: 1_234_567}
+	expected := Update{GatewayID: "switch:0", State: State{On: new(true), PowerW: new(2181)}, Index: index}
 	for topic, payload := range map[string]string{
 		"status/switch:0":  status,
 		"events/rpc":       `{"method":"NotifyStatus","params":{"ts":1.5,"switch:0":` + status + `}}`,
@@ -57,7 +58,9 @@ func TestShellySwitchCommandCarriesTimer(t *testing.T) {
 }
 
 func TestShellySetpointCommandConfiguresThermostat(t *testing.T) {
-	_, payload := encodeCommand(ProtocolShelly, Descriptor{GatewayID: "thermostat:0"}, Command{Action: ActionSetpoint, SetpointC: 20.5})
+	command := Command{Action: ActionSetpoint, SetpointC: 20.5}
+
+	_, payload := encodeCommand(ProtocolShelly, Descriptor{GatewayID: "thermostat:0"}, command)
 
 	assert.JSONEq(t, `{"id":42,"src":"gw/user/reply/thermostat:0/20.5","method":"Thermostat.SetConfig",
 		"params":{"id":0,"config":{"target_C":20.5}}}`, payload)

@@ -44,7 +44,8 @@ func (zigbeeAdapter) DecodeMessage(message Message, announced []Descriptor) (Rep
 	for _, device := range announced {
 		switch message.Topic {
 		case device.Zigbee.FriendlyName + "/availability":
-			report.Updates = append(report.Updates, Update{GatewayID: device.GatewayID, Available: parseZigbeeAvailability(message.Payload)})
+			update := Update{GatewayID: device.GatewayID, Available: parseZigbeeAvailability(message.Payload)}
+			report.Updates = append(report.Updates, update)
 		case device.Zigbee.FriendlyName:
 			if state == nil {
 				if err := json.Unmarshal(message.Payload, &state); err != nil {

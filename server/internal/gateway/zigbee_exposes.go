@@ -94,7 +94,8 @@ func decodeZigbeeInventory(message Message, announced []Descriptor) (Report, err
 			report.Announced = append(report.Announced, descriptor)
 			// States are not retained. A retained inventory means that the server may have missed some.
 			_, isKnown := resolveDescriptor(zigbeeAdapter{}, announced, descriptor.GatewayID)
-			if request := buildZigbeeStateRequest(descriptor.Zigbee, channels[endpoint]); len(request) > 0 && (!isKnown || message.IsRetained) {
+			request := buildZigbeeStateRequest(descriptor.Zigbee, channels[endpoint])
+			if len(request) > 0 && (!isKnown || message.IsRetained) {
 				report.Requests = append(report.Requests, NewJSONMessage(message.Username, device.Address+"/get", request))
 			}
 		}

@@ -124,7 +124,9 @@ func (c *Client) sendCommands(ctx context.Context, connection *autopaho.Connecti
 	return nil
 }
 
-func (c *Client) sendCommand(ctx context.Context, connection *autopaho.ConnectionManager, command controlCommand) (controlResponse, error) {
+func (c *Client) sendCommand(
+	ctx context.Context, connection *autopaho.ConnectionManager, command controlCommand,
+) (controlResponse, error) {
 	command.CorrelationData = rand.Text()
 	payload, err := json.Marshal(map[string][]controlCommand{"commands": {command}})
 	if err != nil {

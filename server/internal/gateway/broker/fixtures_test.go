@@ -71,7 +71,8 @@ func (f fixture) dialBroker(username string) (homeClient, error) {
 		return true, nil
 	})
 	_, err = client.Connect(f.t.Context(), &paho.Connect{
-		ClientID: "same-for-all", CleanStart: true, Username: username, UsernameFlag: true, Password: []byte(password), PasswordFlag: true,
+		ClientID: "same-for-all", CleanStart: true,
+		Username: username, UsernameFlag: true, Password: []byte(password), PasswordFlag: true,
 	})
 	return client, err
 }

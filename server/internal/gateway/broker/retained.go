@@ -32,7 +32,9 @@ func (c *Client) clearRetainedMessages(ctx context.Context, connection *autopaho
 
 // listRetainedTopics subscribes to the user's prefix. MQTT does not signal the last retained
 // message, so it publishes a marker, which the broker delivers after them.
-func (c *Client) listRetainedTopics(ctx context.Context, connection *autopaho.ConnectionManager, username string) ([]string, error) {
+func (c *Client) listRetainedTopics(
+	ctx context.Context, connection *autopaho.ConnectionManager, username string,
+) ([]string, error) {
 	filter := formatTopicFilter(username)
 	markerTopic := gateway.Message{Username: username, Topic: rand.Text()}.FormatFullTopic()
 	var topics []string
