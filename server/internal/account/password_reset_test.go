@@ -14,8 +14,6 @@ import (
 	"voltine/server/dev/fakemailbox"
 	"voltine/server/internal/account"
 	"voltine/server/internal/apitest"
-	"voltine/server/internal/app"
-	"voltine/server/internal/mail"
 )
 
 var invalidCodeErrors = map[string]string{"code": "invalid"}
@@ -28,13 +26,8 @@ type resetFixture struct {
 
 func newResetFixture(t *testing.T) resetFixture {
 	t.Helper()
-	mailbox, err := fakemailbox.Start(nil)
-	require.NoError(t, err)
-	t.Cleanup(func() { assert.NoError(t, mailbox.Close()) })
-	server := apitest.NewServer(t, func(options *app.Options) {
-		options.MailSender, err = mail.NewSender(mailbox.URL, "noreply@example.com")
-		require.NoError(t, err)
-	})
+	mailbox, useMailbox := apitest.StartMailbox(t)
+	server := apitest.NewServer(t, useMailbox)
 	return resetFixture{User: server.SignUp(), server: server, mailbox: mailbox}
 }
 

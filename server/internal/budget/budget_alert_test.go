@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -12,6 +13,8 @@ import (
 	"voltine/server/api"
 	"voltine/server/internal/apitest"
 	"voltine/server/internal/budget"
+	"voltine/server/internal/calendar"
+	"voltine/server/internal/meterfile/meterfiletest"
 )
 
 // newFixtureAt79Euros has a budget of €100.
@@ -176,4 +179,14 @@ func TestDailyJobWaitsUntilNineInTheMorning(t *testing.T) {
 	f.server.RunJob(budget.DailyJobName)
 
 	assert.Empty(t, f.ListAlerts())
+}
+
+func TestImportedFileThatCrosses80PercentIsPushed(t *testing.T) {
+	f := newFixtureAt79Euros(t)
+	saturday := calendar.MustParseDate("2027-01-16")
+	getWatts := func(time.Time) int { return 500 }
+
+	f.PostFile("/imports", meterfiletest.BuildLegacyCSV("12345678901234", calendar.Range{From: saturday, To: saturday + 1}, getWatts))
+
+	assert.Equal(t, []string{"budget_80 2027-01"}, f.deliverPushes())
 }

@@ -6,28 +6,40 @@ import (
 	"context"
 	"encoding/csv"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"io"
+	"net/http"
 	"strings"
 
-	"voltine/server/api"
 	"voltine/server/internal/account"
+	"voltine/server/internal/apperror"
 	"voltine/server/internal/home"
+	"voltine/server/internal/locale"
 )
 
 // formulaPrefixes are the first characters that make a spreadsheet evaluate a cell.
 const formulaPrefixes = "=+-@\t\r\n"
 
+// Owner is whose data an entry holds.
+type Owner struct {
+	Home   home.Ref
+	Locale locale.Locale
+}
+
 // Entry is one file of the archive.
 type Entry struct {
 	fileName     string
-	writeContent func(ctx context.Context, writer io.Writer, homeRef home.Ref) error
+	writeContent func(ctx context.Context, writer io.Writer, owner Owner) error
 }
 
-// NewJSONEntry returns an entry that holds the result of loadValue.
-func NewJSONEntry[T any](fileName string, loadValue func(context.Context, home.Ref) (T, error)) Entry {
-	return Entry{fileName, func(ctx context.Context, writer io.Writer, homeRef home.Ref) error {
-		value, err := loadValue(ctx, homeRef)
+// NewJSONEntry returns an entry that holds the result of loadValue, or null if that is a 404.
+func NewJSONEntry(fileName string, loadValue func(context.Context, Owner) (any, error)) Entry {
+	return Entry{fileName, func(ctx context.Context, writer io.Writer, owner Owner) error {
+		value, err := loadValue(ctx, owner)
+		if clientError, ok := errors.AsType[*apperror.Error](err); ok && clientError.Status == http.StatusNotFound {
+			value, err = nil, nil
+		}
 		if err != nil {
 			return err
 		}
@@ -39,9 +51,9 @@ func NewJSONEntry[T any](fileName string, loadValue func(context.Context, home.R
 }
 
 // NewCSVEntry returns an entry that holds the result of loadRows, whose first row is the header.
-func NewCSVEntry(fileName string, loadRows func(context.Context, home.Ref) ([][]string, error)) Entry {
-	return Entry{fileName, func(ctx context.Context, writer io.Writer, homeRef home.Ref) error {
-		rows, err := loadRows(ctx, homeRef)
+func NewCSVEntry(fileName string, loadRows func(context.Context, Owner) ([][]string, error)) Entry {
+	return Entry{fileName, func(ctx context.Context, writer io.Writer, owner Owner) error {
+		rows, err := loadRows(ctx, owner)
 		if err != nil {
 			return err
 		}
@@ -67,12 +79,12 @@ func escapeFormula(cell string) string {
 }
 
 func (s *Service) buildArchive(ctx context.Context, principal account.Principal) ([]byte, error) {
-	entries := []Entry{NewJSONEntry("account.json", func(ctx context.Context, _ home.Ref) (api.User, error) {
+	entries := []Entry{NewJSONEntry("account.json", func(ctx context.Context, _ Owner) (any, error) {
 		return s.Accounts.GetUser(ctx, principal.UserID)
 	})}
-	var homeRef home.Ref
+	owner := Owner{Locale: locale.Locale(principal.Locale)}
 	if principal.Home != nil {
-		homeRef = *principal.Home
+		owner.Home = *principal.Home
 		entries = append(entries, s.HomeEntries...)
 	}
 
@@ -83,7 +95,7 @@ func (s *Service) buildArchive(ctx context.Context, principal account.Principal)
 		if err != nil {
 			return nil, fmt.Errorf("add %s: %w", entry.fileName, err)
 		}
-		if err := entry.writeContent(ctx, writer, homeRef); err != nil {
+		if err := entry.writeContent(ctx, writer, owner); err != nil {
 			return nil, fmt.Errorf("write %s: %w", entry.fileName, err)
 		}
 	}
