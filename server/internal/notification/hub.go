@@ -12,6 +12,7 @@ import (
 	"voltine/server/internal/account"
 	"voltine/server/internal/apperror"
 	"voltine/server/internal/event"
+	"voltine/server/internal/home"
 )
 
 const (
@@ -43,7 +44,8 @@ type Hub struct {
 func NewHub(accounts *account.Service, listener *event.Listener) *Hub {
 	hub := &Hub{accounts: accounts, listener: listener, sockets: map[*socket]struct{}{}, subscribers: map[uuid.UUID][]*socket{}}
 	event.HomeChanged.Subscribe(listener, hub.forwardChange)
-	account.SessionEnded.Subscribe(listener, func(sessionID uuid.UUID) { hub.closeSubscribers(sessionID, closeUnauthorized) })
+	account.SessionEnded.Subscribe(listener, hub.closeSessionSockets)
+	home.Created.Subscribe(listener, hub.closeSocketsWithoutHome)
 	// Events are lost meanwhile, so the apps must authenticate and fetch again.
 	listener.AddDisconnectHandler(hub.closeAllSockets)
 	return hub
@@ -74,7 +76,8 @@ func (h *Hub) subscribeSocket(s *socket, principal account.Principal) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	s.subscriptionIDs = []uuid.UUID{principal.UserID, principal.SessionID}
-	if principal.Home != nil {
+	s.hasHome = principal.Home != nil
+	if s.hasHome {
 		s.subscriptionIDs = append(s.subscriptionIDs, principal.Home.ID)
 	}
 	for _, id := range s.subscriptionIDs {
@@ -107,11 +110,22 @@ func (h *Hub) forwardChange(change event.HomeChange) {
 	}
 }
 
-func (h *Hub) closeSubscribers(id uuid.UUID, closeCode int) {
+func (h *Hub) closeSessionSockets(sessionID uuid.UUID) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	for _, s := range h.subscribers[id] {
-		s.requestClose(closeCode)
+	for _, s := range h.subscribers[sessionID] {
+		s.requestClose(closeUnauthorized)
+	}
+}
+
+// closeSocketsWithoutHome makes the sockets that were opened before the home existed reconnect and subscribe to it.
+func (h *Hub) closeSocketsWithoutHome(userID uuid.UUID) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	for _, s := range h.subscribers[userID] {
+		if !s.hasHome {
+			s.requestClose(websocket.CloseServiceRestart)
+		}
 	}
 }
 

@@ -33,9 +33,12 @@ var upgrader = websocket.Upgrader{
 
 // socket is the hub's handle on one connection. Only the goroutine in ServeSocket writes to the connection.
 type socket struct {
-	events          chan api.Event
-	closeCodes      chan int
+	events     chan api.Event
+	closeCodes chan int
+
+	// The hub's mutex guards these.
 	subscriptionIDs []uuid.UUID
+	hasHome         bool
 }
 
 // requestClose never blocks. The first requested code is sent.

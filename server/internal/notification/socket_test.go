@@ -106,6 +106,15 @@ func TestSignOutLeavesTheSocketsOfOtherSessionsOpen(t *testing.T) {
 	assert.Equal(t, api.EventTypeAlerts, socket.ReadEvent().Type)
 }
 
+func TestSavingTheFirstHomeMakesTheSocketReconnect(t *testing.T) {
+	user := apitest.NewServer(t).SignUp()
+	socket := user.OpenSocket()
+
+	user.SaveHome(apitest.NewHomeInput())
+
+	assert.Equal(t, websocket.CloseServiceRestart, socket.ReadCloseCode())
+}
+
 func TestEleventhSocketOfAUserClosesTheOldest(t *testing.T) {
 	user := apitest.NewServer(t).SignUpWithHome()
 	oldest := user.OpenSocket()
