@@ -174,8 +174,8 @@ func TestBacktestRangeHoldsTheOutcomeIn75To90PercentOfCases(t *testing.T) {
 func TestBacktestQuantilesMatchTheRangeConstants(t *testing.T) {
 	expectedLow, expectedHigh := computeErrorQuantiles(runBacktest(t))
 
-	assert.InDelta(t, expectedLow, lowErrorRatio, 0.01)
-	assert.InDelta(t, expectedHigh, highErrorRatio, 0.01)
+	assert.InDelta(t, expectedLow, 1+lowErrorPercent/100.0, 0.01)
+	assert.InDelta(t, expectedHigh, 1+highErrorPercent/100.0, 0.01)
 }
 
 func TestBacktestRangeHoldsForAHomeLeftOutOfTheQuantiles(t *testing.T) {

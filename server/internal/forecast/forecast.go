@@ -19,10 +19,10 @@ const (
 	minCompleteDayCount = 3
 	recentDayCount      = 31
 
-	// The 10th and 90th percentiles of actual over predicted energy of the days without readings,
+	// The 10th and 90th percentiles of (actual - predicted) / predicted for the days without readings,
 	// pooled over all homes of the backtest.
-	lowErrorRatio  = 0.78
-	highErrorRatio = 1.20
+	lowErrorPercent  = -22
+	highErrorPercent = 20
 )
 
 // Input is what a forecast is computed from.
@@ -55,9 +55,9 @@ func GetInputRange(today calendar.Date) calendar.Range {
 // PredictMonth adds a prediction for the remaining days and the gaps to the month's readings.
 // It reports false if the home has too few recent readings.
 func PredictMonth(input Input) (Forecast, bool) {
-	completeDays := make([]reading.Day, 0, len(input.Days))
-	for _, day := range input.Days {
-		if day.HasCoverage(MinCoveragePercent) {
+	completeDays := make([]*reading.Day, 0, len(input.Days))
+	for index := range input.Days {
+		if day := &input.Days[index]; day.HasCoverage(MinCoveragePercent) {
 			completeDays = append(completeDays, day)
 		}
 	}
@@ -69,13 +69,15 @@ func PredictMonth(input Input) (Forecast, bool) {
 	fitted := fitModel(completeDays, input.Amplitude, input.Tariffs)
 	month := input.Today.Month().Range()
 	measuredDays := listMonthDays(input)
-	projectedDays := projectDays(measuredDays, fitted, 1)
+	projectedDays := projectDays(measuredDays, fitted)
 	totals := reading.SumDays(projectedDays, month)
+	predictedCost := totals.Cost.Total() - reading.SumDays(measuredDays, month).Cost.Total()
+	cost := totals.Bill().Total
 	return Forecast{
 		Energy:        totals.Usage.Total,
-		Cost:          totals.Bill().Total,
-		LowCost:       reading.SumDays(projectDays(measuredDays, fitted, lowErrorRatio), month).Bill().Total,
-		HighCost:      reading.SumDays(projectDays(measuredDays, fitted, highErrorRatio), month).Bill().Total,
+		Cost:          cost,
+		LowCost:       cost + (predictedCost / 100 * lowErrorPercent).RoundToCent(),
+		HighCost:      cost + (predictedCost / 100 * highErrorPercent).RoundToCent(),
 		today:         input.Today,
 		measuredDays:  measuredDays,
 		projectedDays: projectedDays,
@@ -99,11 +101,11 @@ func listMonthDays(input Input) []reading.Day {
 	return days
 }
 
-// projectDays fills the uncovered part of each day with the prediction times errorRatio.
-func projectDays(measuredDays []reading.Day, fitted model, errorRatio float64) []reading.Day {
+// projectDays fills the uncovered part of each day with the prediction.
+func projectDays(measuredDays []reading.Day, fitted model) []reading.Day {
 	projectedDays := make([]reading.Day, len(measuredDays))
 	for index, day := range measuredDays {
-		usage := fitted.predictUsage(day.Date, errorRatio*(1-day.CoverageRatio()))
+		usage := fitted.predictUsage(day.Date, 1-day.CoverageRatio())
 		day.Usage = day.Usage.Add(usage)
 		day.Cost = day.Cost.Add(fitted.tariffs.VersionOn(day.Date).PriceUsage(usage))
 		projectedDays[index] = day

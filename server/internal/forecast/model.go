@@ -26,7 +26,7 @@ type model struct {
 }
 
 // fitModel requires at least one complete day, in ascending order.
-func fitModel(completeDays []reading.Day, amplitude Amplitude, tariffs tariff.History) model {
+func fitModel(completeDays []*reading.Day, amplitude Amplitude, tariffs tariff.History) model {
 	latestDate := completeDays[len(completeDays)-1].Date
 	var recentRate, recentFactor float64
 	for _, average := range movingAverages {
@@ -51,10 +51,10 @@ func fitModel(completeDays []reading.Day, amplitude Amplitude, tariffs tariff.Hi
 	return fitted
 }
 
-// predictUsage returns the usage of date times scale. Without recent peak/off-peak usage, the
+// predictUsage returns the usage of a fraction of date. Without recent peak/off-peak usage, the
 // off-peak share is the windows' share of the day.
-func (m model) predictUsage(date calendar.Date, scale float64) tariff.Usage {
-	total := energy.MilliwattHours(math.Round(scale * m.dailyRate * m.amplitude.computeFactor(date)))
+func (m model) predictUsage(date calendar.Date, fraction float64) tariff.Usage {
+	total := energy.MilliwattHours(math.Round(fraction * m.dailyRate * m.amplitude.computeFactor(date)))
 	if m.recentUsage.Total == 0 {
 		return m.tariffs.VersionOn(date).BandsOn(date).SplitEnergy(0, calendar.MinutesPerDay, total)
 	}

@@ -9,7 +9,8 @@ import (
 )
 
 const (
-	daysPerYear = 365.2425
+	daysPerLeapCycle = 1461
+	daysPerYear      = daysPerLeapCycle / 4.0
 
 	// DefaultAmplitude applies to a home whose history is too short for a fit.
 	DefaultAmplitude Amplitude = 0.15
@@ -20,7 +21,15 @@ const (
 	minFitDayCount        = 270
 )
 
-var seasonalPeakDate = calendar.NewDate(2000, time.January, 15)
+var seasonalPeakDate = calendar.NewDate(1970, time.January, 15)
+
+// seasonalCosines covers four years from a peak. Every Dashboard request reads about 600 of them.
+var seasonalCosines = func() (cosines [daysPerLeapCycle]float64) {
+	for index := range cosines {
+		cosines[index] = math.Cos(2 * math.Pi * float64(index) / daysPerYear)
+	}
+	return cosines
+}()
 
 // Amplitude is the relative excess of a home's mid-January consumption over its yearly mean.
 // It is negative for a home that uses more in summer.
@@ -39,7 +48,7 @@ func FitAmplitude(totals []reading.DailyTotal) Amplitude {
 	}
 	var cosineSum, energySum, squareSum, productSum float64
 	for _, total := range totals {
-		cosine := computeSeasonalCosine(total.Date)
+		cosine := getSeasonalCosine(total.Date)
 		cosineSum += cosine
 		energySum += float64(total.Energy)
 		squareSum += cosine * cosine
@@ -56,9 +65,9 @@ func FitAmplitude(totals []reading.DailyTotal) Amplitude {
 }
 
 func (a Amplitude) computeFactor(date calendar.Date) float64 {
-	return 1 + float64(a)*computeSeasonalCosine(date)
+	return 1 + float64(a)*getSeasonalCosine(date)
 }
 
-func computeSeasonalCosine(date calendar.Date) float64 {
-	return math.Cos(2 * math.Pi * float64(date.DaysSince(seasonalPeakDate)) / daysPerYear)
+func getSeasonalCosine(date calendar.Date) float64 {
+	return seasonalCosines[date.DaysSince(seasonalPeakDate)%daysPerLeapCycle]
 }
