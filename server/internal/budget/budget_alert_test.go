@@ -183,10 +183,10 @@ func TestDailyJobWaitsUntilNineInTheMorning(t *testing.T) {
 
 func TestImportedFileThatCrosses80PercentIsPushed(t *testing.T) {
 	f := newFixtureAt79Euros(t)
-	saturday := calendar.MustParseDate("2027-01-16")
-	getWatts := func(time.Time) int { return 500 }
+	saturday := calendar.Range{From: calendar.MustParseDate("2027-01-16"), To: calendar.MustParseDate("2027-01-17")}
+	meterFile := meterfiletest.BuildLegacyCSV("12345678901234", saturday, func(time.Time) int { return 500 })
 
-	f.PostFile("/imports", meterfiletest.BuildLegacyCSV("12345678901234", calendar.Range{From: saturday, To: saturday + 1}, getWatts))
+	f.PostFile("/imports", meterFile).RequireStatus(http.StatusCreated)
 
 	assert.Equal(t, []string{"budget_80 2027-01"}, f.deliverPushes())
 }

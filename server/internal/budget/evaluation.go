@@ -81,7 +81,8 @@ func (s *Service) saveAlertChanges(ctx context.Context, queries *database.Querie
 	if len(changes.breaches) == 0 && len(changes.clearedIDs) == 0 {
 		return nil
 	}
-	if err := queries.ClearAlertBreaches(ctx, database.ClearAlertBreachesParams{HomeID: homeID, Ids: changes.clearedIDs}); err != nil {
+	params := database.ClearAlertBreachesParams{HomeID: homeID, Ids: changes.clearedIDs}
+	if err := queries.ClearAlertBreaches(ctx, params); err != nil {
 		return fmt.Errorf("clear alerts: %w", err)
 	}
 	for _, changed := range changes.breaches {

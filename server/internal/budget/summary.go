@@ -84,7 +84,9 @@ func convertForecast(predicted forecast.Forecast, budget *money.Amount) *api.For
 	return converted
 }
 
-func listActiveAlerts(ctx context.Context, queries *database.Queries, homeID uuid.UUID, today calendar.Date) ([]api.Alert, error) {
+func listActiveAlerts(
+	ctx context.Context, queries *database.Queries, homeID uuid.UUID, today calendar.Date,
+) ([]api.Alert, error) {
 	rows, err := queries.ListUnexpiredAlerts(ctx, database.ListUnexpiredAlertsParams{HomeID: homeID, Today: today})
 	if err != nil {
 		return nil, fmt.Errorf("list unexpired alerts of home %s: %w", homeID, err)

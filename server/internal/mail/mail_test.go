@@ -26,7 +26,9 @@ func TestMessageArrivesWithItsAccents(t *testing.T) {
 	sender, mailbox := startSender(t)
 	expected := fakemailbox.Message{Recipient: "user@example.com", Subject: "Réinitialisation", Body: "Économisez 5 €.\n.\nFin"}
 
-	err := sender.SendMessage(t.Context(), mail.Message{Recipient: expected.Recipient, Subject: expected.Subject, Body: expected.Body})
+	err := sender.SendMessage(t.Context(), mail.Message{
+		Recipient: expected.Recipient, Subject: expected.Subject, Body: expected.Body,
+	})
 
 	require.NoError(t, err)
 	assert.Equal(t, []fakemailbox.Message{expected}, mailbox.ListMessages())
