@@ -56,6 +56,7 @@ func NewFullAccount(t testing.TB) FullAccount {
 
 	account := FullAccount{User: user, Server: server, ExportDirectory: directory}
 	account.addDevices(memoryBroker)
+	account.addPeerTotal()
 	user.Post("/auth/password-reset", api.PasswordResetInput{Email: user.Email}).RequireStatus(http.StatusNoContent)
 	user.Post("/exports", nil).RequireStatus(http.StatusCreated)
 	return account
@@ -83,6 +84,18 @@ func (a *FullAccount) addDevices(memoryBroker *devicesimulator.MemoryBroker) {
 	}
 	require.NoError(a.T, device.SaveReadings(a.T.Context(), a.Server.Store.Queries, a.Home.ID, readings))
 	require.NoError(a.T, a.Server.Suggestions.GenerateSuggestions(a.T.Context(), a.Home.ID))
+}
+
+// addPeerTotal inserts the row directly, because a real snapshot needs 20 more accounts.
+func (a *FullAccount) addPeerTotal() {
+	a.T.Helper()
+	_, err := a.Server.Store.Pool.Exec(a.T.Context(), `
+		WITH snapshot AS (
+			INSERT INTO peer_snapshots (home_type, heating, department, min_occupants, month)
+			VALUES ('house', 'electric', '44', 3, '2026-12-01') RETURNING id, month
+		)
+		INSERT INTO peer_totals (home_id, month, snapshot_id, total_kwh) SELECT $1, month, id, 2230 FROM snapshot`, a.Home.ID)
+	require.NoError(a.T, err)
 }
 
 // CountRowsByTable walks the database catalogue. It leaves out the migration tool's own table.
