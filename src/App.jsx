@@ -17,6 +17,7 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/ui';
 import { QueryProvider } from '@/context/QueryProvider';
 import { ServicesContext } from '@/context/ServicesContext';
+import { ThemeProvider } from '@/context/ThemeContext';
 import { useLanguagePreference } from '@/hooks/useLanguagePreference';
 import { useSessionPersistence } from '@/hooks/useSessionPersistence';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -62,9 +63,11 @@ export function App({ services }) {
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <StatusBar style="auto" />
-          <AppContent />
-          <ToastHost />
+          <ThemeProvider>
+            <StatusBar style="auto" />
+            <AppContent />
+            <ToastHost />
+          </ThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

@@ -31,6 +31,7 @@ export function SegmentedControl({ options, value, onChange, label, isCompact = 
     >
       {options.map((option) => {
         const isSelected = option.value === value;
+        const canWrap = option.label.includes(' ');
         return (
           <Touchable
             key={option.value}
@@ -39,7 +40,12 @@ export function SegmentedControl({ options, value, onChange, label, isCompact = 
             aria-label={option.accessibilityLabel}
             disabled={disabled}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isCompact ? styles.compact : styles.stretched, hasEqualWidths && styles.equal]}
+            style={[
+              styles.segment,
+              isCompact ? styles.compact : styles.stretched,
+              hasEqualWidths && styles.equal,
+              canWrap && styles.shrinkable,
+            ]}
           >
             {isSelected && <View style={styles.thumb} />}
             <Text
@@ -63,8 +69,9 @@ const useStyles = createStyles((colors) => ({
   disabled: { opacity: 0.5 },
   segment: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', paddingVertical: SPACING.xs },
   compact: { paddingHorizontal: SPACING.lg },
-  stretched: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  stretched: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   equal: { flexBasis: 0 },
+  shrinkable: { flexShrink: 1 },
   thumb: {
     position: 'absolute',
     inset: 3,

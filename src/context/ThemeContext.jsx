@@ -1,4 +1,5 @@
 /** Gives components the colours of the phone's light or dark appearance. */
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
@@ -6,9 +7,17 @@ import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
 const LIGHT_THEME = { colors: LIGHT_COLORS, isDark: false };
 const DARK_THEME = { colors: DARK_COLORS, isDark: true };
 
+const ThemeContext = createContext(LIGHT_THEME);
+
+/** Follows the system's appearance with one subscription for the whole app. */
+export function ThemeProvider({ children }) {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
 /** @returns {{ colors: typeof LIGHT_COLORS, isDark: boolean }} */
 export function useTheme() {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }
 
 /**
