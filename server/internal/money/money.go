@@ -3,9 +3,12 @@
 package money
 
 import (
+	"encoding/json"
+
 	"github.com/shopspring/decimal"
 
 	"voltine/server/internal/energy"
+	"voltine/server/internal/fixedpoint"
 )
 
 // Amount is a sum of money in picoeuros. It holds up to 9.2 million euros.
@@ -35,6 +38,11 @@ func MustParseEuros(text string) Amount { return FromEuros(decimal.RequireFromSt
 
 // Euros returns the exact amount in euros.
 func (a Amount) Euros() decimal.Decimal { return decimal.New(int64(a), -amountDecimalCount) }
+
+// FormatEuros returns the exact amount in euros as a JSON number.
+func (a Amount) FormatEuros() json.Number {
+	return fixedpoint.FormatNumber(int64(a), amountDecimalCount)
+}
 
 // RoundToCent rounds to whole cents, half away from zero.
 func (a Amount) RoundToCent() Amount {

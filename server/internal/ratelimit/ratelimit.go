@@ -3,6 +3,7 @@ package ratelimit
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"math"
 	"net/http"
@@ -36,6 +37,7 @@ type Limit = redis_rate.Limit
 type Limiter struct {
 	limiter   *redis_rate.Limiter
 	keyPrefix string
+	leases    leaseTable
 }
 
 // NewLimiter returns a limiter whose Redis keys contain namespace.
@@ -45,29 +47,32 @@ func NewLimiter(client *redis.Client, namespace string) *Limiter {
 
 // CountRequest returns ErrLimited above limit, and ErrUnavailable without Redis. It guards secrets and quotas.
 func (l *Limiter) CountRequest(ctx context.Context, key string, limit Limit) error {
-	result, err := l.queryRedis(ctx, key, limit, strictTimeout)
-	if err != nil {
-		return fmt.Errorf("%w: %w", ErrUnavailable, err)
-	}
-	return checkResult(result)
+	return l.admitRequest(ctx, key, limit, strictTimeout)
 }
 
 // CountRequestIfAvailable is CountRequest for requests that must also succeed without Redis.
 func (l *Limiter) CountRequestIfAvailable(ctx context.Context, key string, limit Limit) error {
-	if result, err := l.queryRedis(ctx, key, limit, bestEffortTimeout); err == nil {
-		return checkResult(result)
+	if err := l.admitRequest(ctx, key, limit, bestEffortTimeout); !errors.Is(err, ErrUnavailable) {
+		return err
 	}
 	return nil
 }
 
-func (l *Limiter) queryRedis(ctx context.Context, key string, limit Limit, timeout time.Duration) (*redis_rate.Result, error) {
+func (l *Limiter) admitRequest(ctx context.Context, key string, limit Limit, timeout time.Duration) error {
+	if l.leases.takeRequest(key) {
+		return nil
+	}
 	ctx, cancel := context.WithTimeout(ctx, timeout)
 	defer cancel()
-	return l.limiter.Allow(ctx, l.keyPrefix+key, limit)
-}
-
-func checkResult(result *redis_rate.Result) error {
-	if result.Allowed > 0 {
+	result, err := l.limiter.AllowAtMost(ctx, l.keyPrefix+key, limit, computeLeaseSize(limit))
+	if err != nil {
+		return fmt.Errorf("%w: %w", ErrUnavailable, err)
+	}
+	if result.Allowed > 1 {
+		l.leases.addRequests(key, result.Allowed-1)
+	}
+	// A concurrent request can have leased the last of the limit.
+	if result.Allowed > 0 || l.leases.takeRequest(key) {
 		return nil
 	}
 	return ErrLimited.WithDetails(map[string]any{RetryAfterDetail: int(math.Ceil(result.RetryAfter.Seconds()))})

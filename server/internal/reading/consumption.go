@@ -6,6 +6,7 @@ import (
 	"voltine/server/api"
 	"voltine/server/internal/apperror"
 	"voltine/server/internal/calendar"
+	"voltine/server/internal/database"
 	"voltine/server/internal/home"
 )
 
@@ -22,35 +23,30 @@ func (s *Service) GetConsumption(
 	if err := validateRange(dates, granularity); err != nil {
 		return api.Consumption{}, err
 	}
-	accrual, err := s.loadAccrual(ctx, s.store.Queries, ref)
-	if err != nil {
-		return api.Consumption{}, err
+	previousDates := getPreviousRange(dates, granularity, ref.DateOf(s.clock.Now()))
+	bothPeriods := calendar.Range{From: previousDates.From, To: dates.To}
+	selection := database.ReadingSelection{DailyTotals: bothPeriods}
+	if granularity == GranularityHour {
+		selection.IntervalDays = dates
+	} else if granularity == GranularityMonth && isWholeMonths(dates) {
+		selection = database.ReadingSelection{MonthlyTotals: bothPeriods}
 	}
-	loadTotals := loadDailyTotals
-	if granularity == GranularityMonth && isWholeMonths(dates) {
-		loadTotals = loadMonthlyTotals
-	}
-	previousDates := accrual.getPreviousRange(dates, granularity)
-	measuredDays, err := loadTotals(ctx, s.store.Queries, ref.ID, calendar.Range{From: previousDates.From, To: dates.To})
+	loaded, err := s.loadSnapshot(ctx, s.store.Queries, ref, selection)
 	if err != nil {
 		return api.Consumption{}, err
 	}
 
 	var periods []Period
 	if granularity == GranularityHour {
-		days, err := loadMeterDays(ctx, s.store.Queries, ref, dates)
-		if err != nil {
-			return api.Consumption{}, err
-		}
-		periods = accrual.groupHours(days, dates)
+		periods = loaded.groupHours(loaded.meterDays, dates)
 	} else {
-		periods = accrual.groupDays(measuredDays, dates, granularity)
+		periods = loaded.groupDays(loaded.measuredDays, dates, granularity)
 	}
-	totals := accrual.sumRange(measuredDays, dates)
+	totals := loaded.sumRange(loaded.measuredDays, dates)
 	return api.Consumption{
 		Items:     convertPeriods(periods),
 		Totals:    ConvertTotals(totals),
-		ChangePct: computeChangePercent(totals, accrual.sumRange(measuredDays, previousDates)),
+		ChangePct: computeChangePercent(totals, loaded.sumRange(loaded.measuredDays, previousDates)),
 	}, nil
 }
 

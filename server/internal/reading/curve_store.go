@@ -19,12 +19,16 @@ func loadCurves(ctx context.Context, queries *database.Queries, homeID uuid.UUID
 	if err != nil {
 		return nil, fmt.Errorf("list intervals of home %s from %s to %s: %w", homeID, dates.From, dates.To, err)
 	}
+	return decodeCurves(rows), nil
+}
+
+func decodeCurves(rows []database.ListIntervalDaysRow) []sourceCurve {
 	curves := make([]sourceCurve, len(rows))
 	for index, row := range rows {
 		curves[index] = decodeCurve(row)
 	}
 	sortCurves(curves)
-	return curves, nil
+	return curves
 }
 
 // replaceCurves stores curves in place of the rows with the same keys.

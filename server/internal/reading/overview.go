@@ -5,6 +5,7 @@ import (
 
 	"voltine/server/api"
 	"voltine/server/internal/calendar"
+	"voltine/server/internal/database"
 	"voltine/server/internal/home"
 	"voltine/server/internal/tariff"
 )
@@ -21,37 +22,31 @@ type Overview struct {
 
 // GetOverview returns the days of dates, and the hourly chart of the latest day with readings, today at most.
 func (s *Service) GetOverview(ctx context.Context, ref home.Ref, dates calendar.Range) (Overview, error) {
-	queries := s.store.Queries
-	accrual, err := s.loadAccrual(ctx, queries, ref)
+	readingDates, err := s.GetDateRange(ctx, s.store.Queries, ref.ID)
 	if err != nil {
 		return Overview{}, err
 	}
-	measuredDays, err := loadDailyTotals(ctx, queries, ref.ID, dates)
+	latestDate := min(readingDates.To-1, ref.DateOf(s.clock.Now()))
+	latest := readingDates.Intersect(calendar.Range{From: latestDate, To: latestDate + 1})
+	loaded, err := s.loadSnapshot(ctx, s.store.Queries, ref, database.ReadingSelection{DailyTotals: dates, IntervalDays: latest})
 	if err != nil {
 		return Overview{}, err
 	}
-	overview := Overview{History: accrual.history, Days: accrual.fillDays(measuredDays, dates)}
-	readingDates, err := s.GetDateRange(ctx, queries, ref.ID)
-	if err != nil || readingDates.DayCount() == 0 {
-		return overview, err
+	overview := Overview{History: loaded.history, Days: loaded.fillDays(loaded.measuredDays, dates)}
+	if latest.DayCount() == 0 {
+		return overview, nil
 	}
 
-	latestDate := min(readingDates.To, accrual.tomorrow) - 1
-	latest := calendar.Range{From: latestDate, To: latestDate + 1}
 	if !dates.Contains(latestDate) {
-		if measuredDays, err = loadDailyTotals(ctx, queries, ref.ID, latest); err != nil {
+		if loaded.measuredDays, err = loadDailyTotals(ctx, s.store.Queries, ref.ID, latest); err != nil {
 			return Overview{}, err
 		}
-	}
-	meterDays, err := loadMeterDays(ctx, queries, ref, latest)
-	if err != nil {
-		return Overview{}, err
 	}
 	overview.FirstDate = &readingDates.From
 	overview.LatestDay = &api.DayConsumption{
 		Date:   latestDate,
-		Items:  convertPeriods(accrual.groupHours(meterDays, latest)),
-		Totals: ConvertTotals(accrual.sumRange(measuredDays, latest)),
+		Items:  convertPeriods(loaded.groupHours(loaded.meterDays, latest)),
+		Totals: ConvertTotals(loaded.sumRange(loaded.measuredDays, latest)),
 	}
 	return overview, nil
 }

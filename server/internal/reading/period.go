@@ -20,6 +20,9 @@ const (
 	GranularityMonth Granularity = "month"
 )
 
+// maxBarsPerScreen is the length of a month by day.
+const maxBarsPerScreen = 31
+
 // getNextStart returns the first date of the day, week or month after the one that contains date.
 func (g Granularity) getNextStart(date calendar.Date) calendar.Date {
 	switch g {
@@ -89,7 +92,7 @@ func (a accrual) fillDays(measuredDays []Day, dates calendar.Range) []Day {
 
 // groupDays sums measuredDays by day, week or month. The first and last periods are clipped to dates.
 func (a accrual) groupDays(measuredDays []Day, dates calendar.Range, granularity Granularity) []Period {
-	var periods []Period
+	periods := make([]Period, 0, min(dates.DayCount(), maxBarsPerScreen))
 	for start := dates.From; start < dates.To; {
 		end := min(granularity.getNextStart(start), dates.To)
 		period := Period{
@@ -139,8 +142,8 @@ func isWholeMonths(dates calendar.Range) bool { return dates.From.Day() == 1 && 
 // getPreviousRange returns the period before dates: as many months if dates is whole months, else as
 // many days. While dates is in progress, it is cut to the bars that have started, so that January
 // is not compared with a whole year.
-func (a accrual) getPreviousRange(dates calendar.Range, granularity Granularity) calendar.Range {
-	startedEnd := min(granularity.getNextStart(a.tomorrow-1), dates.To)
+func getPreviousRange(dates calendar.Range, granularity Granularity, today calendar.Date) calendar.Range {
+	startedEnd := min(granularity.getNextStart(today), dates.To)
 	if !isWholeMonths(dates) {
 		return calendar.Range{From: dates.From.AddDays(-dates.DayCount()), To: startedEnd.AddDays(-dates.DayCount())}
 	}

@@ -24,17 +24,6 @@ func loadDailyTotals(ctx context.Context, queries *database.Queries, homeID uuid
 	return decodeTotals(rows), nil
 }
 
-// loadMonthlyTotals is loadDailyTotals with the days of each month summed into its 1st.
-func loadMonthlyTotals(ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates calendar.Range) ([]Day, error) {
-	rows, err := queries.ListMonthlyTotals(ctx, database.ListMonthlyTotalsParams{
-		HomeID: homeID, FromDate: dates.From, ToDate: dates.To,
-	})
-	if err != nil {
-		return nil, fmt.Errorf("list monthly totals of home %s from %s to %s: %w", homeID, dates.From, dates.To, err)
-	}
-	return decodeTotals(rows), nil
-}
-
 // replaceTotals replaces the rows of dates, which are in ascending order, with days, and sums their months again.
 func replaceTotals(ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates []calendar.Date, days []Day) error {
 	rows := make([]database.InsertDailyTotalsParams, len(days))
@@ -60,10 +49,9 @@ func replaceTotals(ctx context.Context, queries *database.Queries, homeID uuid.U
 	return nil
 }
 
-func decodeTotals[Row database.ListDailyTotalsRow | database.ListMonthlyTotalsRow](rows []Row) []Day {
+func decodeTotals(rows []database.ListDailyTotalsRow) []Day {
 	days := make([]Day, len(rows))
-	for index := range rows {
-		row := database.ListDailyTotalsRow(rows[index])
+	for index, row := range rows {
 		days[index] = Day{
 			Date: row.Date,
 			link: linkTotals{imported: energy.MilliwattHours(row.LinkImportedMwh), coveredMinutes: row.LinkCoveredMinutes},

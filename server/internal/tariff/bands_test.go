@@ -28,7 +28,8 @@ func getBand(tariff Tariff, date, timeOfDay string) Band {
 }
 
 func splitEnergy(tariff Tariff, start string, durationMinutes int, quantity energy.MilliwattHours) Usage {
-	return tariff.BandsOn(calendar.MustParseDate("2027-01-04")).SplitEnergy(calendar.MustParseTimeOfDay(start), durationMinutes, quantity)
+	bands := tariff.BandsOn(calendar.MustParseDate("2027-01-04"))
+	return bands.SplitEnergy(calendar.MustParseTimeOfDay(start), durationMinutes, quantity)
 }
 
 func TestWindowIncludesItsStartAndExcludesItsEnd(t *testing.T) {

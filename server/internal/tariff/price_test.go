@@ -69,7 +69,7 @@ func TestStandingChargeOfAWholeMonthIsTheMonthlyCharge(t *testing.T) {
 	}
 }
 
-func TestStandingChargeAccruesOverTheRealLengthOfTheMonth(t *testing.T) {
+func TestStandingChargeAccruesOverTheLengthOfTheMonth(t *testing.T) {
 	history := History{newStandingChargeVersion("2024-01-01", "14.50")}
 
 	assert.Equal(t, 5*money.Euro, history.AccrueStandingCharge(calendar.MustParseRange("2024-02-01", "2024-02-11")))

@@ -16,7 +16,13 @@ import (
 	"voltine/server/internal/home"
 )
 
+// MaxVersionCount bounds the history that every chart loads. It allows a new price each month for ten years.
+const MaxVersionCount = 120
+
 var (
+	// ErrTooManyVersions reports an attempt to exceed MaxVersionCount.
+	ErrTooManyVersions = apperror.New(http.StatusConflict, "too_many_tariff_versions",
+		fmt.Sprintf("a home has at most %d tariff versions", MaxVersionCount))
 	// ErrNotFound reports that the home has no such tariff version.
 	ErrNotFound = apperror.NewNotFound("tariff")
 	// ErrLastVersion reports an attempt to leave a home without a tariff.
@@ -77,6 +83,9 @@ func (s *Service) SaveVersion(ctx context.Context, ref home.Ref, input api.Tarif
 			version.ValidFrom = *validFrom
 		} else if len(history) > 0 {
 			version.ValidFrom = history.VersionOn(version.ValidFrom).ValidFrom
+		}
+		if len(history) >= MaxVersionCount && history.VersionOn(version.ValidFrom).ValidFrom != version.ValidFrom {
+			return ErrTooManyVersions
 		}
 		version.ID, err = queries.UpsertTariffVersion(ctx, database.UpsertTariffVersionParams{
 			HomeID: ref.ID, ValidFrom: version.ValidFrom, Tariff: encoded,

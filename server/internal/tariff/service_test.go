@@ -8,6 +8,8 @@ import (
 
 	"voltine/server/api"
 	"voltine/server/internal/apitest"
+	"voltine/server/internal/calendar"
+	"voltine/server/internal/tariff"
 )
 
 func newBaseInput(rate string, validFrom *string) api.TariffInput {
@@ -123,6 +125,17 @@ func TestOnlyVersionCannotBeDeleted(t *testing.T) {
 	user.Delete(olderPath).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, "last_tariff_version", user.Delete(newerPath).RequireError(http.StatusConflict).Code)
+}
+
+func TestVersionCountIsBounded(t *testing.T) {
+	user := apitest.NewServer(t).SignUpWithHome()
+	for index := range tariff.MaxVersionCount {
+		user.SaveTariff(newBaseInput("0.20", new(calendar.MustParseDate("2026-01-01").AddDays(index).String())))
+	}
+
+	actual := user.Put("/tariff", newBaseInput("0.20", new("2027-01-01"))).RequireError(http.StatusConflict)
+
+	assert.Equal(t, "too_many_tariff_versions", actual.Code)
 }
 
 func TestInvalidTariffNamesItsFields(t *testing.T) {

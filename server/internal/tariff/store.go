@@ -16,7 +16,12 @@ func LoadHistory(ctx context.Context, queries *database.Queries, homeID uuid.UUI
 	if err != nil {
 		return nil, fmt.Errorf("list tariff versions of home %s: %w", homeID, err)
 	}
-	history := make(History, len(rows))
+	return DecodeHistory(rows)
+}
+
+// DecodeHistory converts the rows of ListTariffVersions.
+func DecodeHistory(rows []database.ListTariffVersionsRow) (history History, err error) {
+	history = make(History, len(rows))
 	for index, row := range rows {
 		if history[index], err = decodeVersion(row); err != nil {
 			return nil, err

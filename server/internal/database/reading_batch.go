@@ -1,0 +1,50 @@
+package database
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"voltine/server/internal/calendar"
+)
+
+// ReadingSelection gives the dates to read from each table. An empty range skips its table.
+type ReadingSelection struct {
+	DailyTotals   calendar.Range
+	MonthlyTotals calendar.Range
+	IntervalDays  calendar.Range
+}
+
+// ReadingRows is the result of LoadReadingRows.
+type ReadingRows struct {
+	TariffVersions []ListTariffVersionsRow
+	// Totals holds the selected daily totals, then the selected monthly totals, which have the same columns.
+	Totals       []ListDailyTotalsRow
+	IntervalDays []ListIntervalDaysRow
+}
+
+// LoadReadingRows returns a home's tariff versions and the selected readings in one round trip.
+// It is written by hand because a batch that sqlc generates repeats a single query.
+func (q *Queries) LoadReadingRows(ctx context.Context, homeID uuid.UUID, selection ReadingSelection) (ReadingRows, error) {
+	result := ReadingRows{Totals: make([]ListDailyTotalsRow, 0, selection.DailyTotals.DayCount())}
+	var batch pgx.Batch
+	batch.Queue(listTariffVersions, homeID).Query(appendRowsTo(&result.TariffVersions))
+	queueRange := func(query string, dates calendar.Range, readRows func(pgx.Rows) error) {
+		if dates.DayCount() > 0 {
+			batch.Queue(query, homeID, dates.From, dates.To).Query(readRows)
+		}
+	}
+	queueRange(listDailyTotals, selection.DailyTotals, appendRowsTo(&result.Totals))
+	queueRange(listMonthlyTotals, selection.MonthlyTotals, appendRowsTo(&result.Totals))
+	queueRange(listIntervalDays, selection.IntervalDays, appendRowsTo(&result.IntervalDays))
+	err := q.db.SendBatch(ctx, &batch).Close()
+	return result, err
+}
+
+func appendRowsTo[Row any](target *[]Row) func(pgx.Rows) error {
+	return func(rows pgx.Rows) (err error) {
+		*target, err = pgx.AppendRows(*target, rows, pgx.RowToStructByPos[Row])
+		return err
+	}
+}
