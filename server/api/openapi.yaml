@@ -1158,14 +1158,16 @@ components:
           description: Carries the home's UTC offset.
         kWhImported:
           type: number
+          x-go-type: json.Number
           nullable: true
           description: Null in a gap and in the future.
-        kWhOffpeak: {type: number}
-        energyCostEur: {type: number}
+        kWhOffpeak: {type: number, x-go-type: json.Number}
+        energyCostEur: {type: number, x-go-type: json.Number}
         offpeakCostEur:
           type: number
+          x-go-type: json.Number
           description: The off-peak part of `energyCostEur`.
-        standingChargeEur: {type: number}
+        standingChargeEur: {type: number, x-go-type: json.Number}
         coverageRatio:
           type: number
           format: double

@@ -4,6 +4,7 @@ package database
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,7 +15,14 @@ import (
 
 //go:generate go tool -modfile=../../tools/go.mod sqlc generate -f ../../sqlc.yaml
 
-const defaultConnectTimeout = 10 * time.Second
+const (
+	defaultConnectTimeout = 10 * time.Second
+	// minDefaultPoolSize leaves connections for requests while the workers of a job hold one each.
+	minDefaultPoolSize = 10
+	// defaultRandomPageCost is the usual value for an SSD. With PostgreSQL's 4, the queries of a one-day
+	// chart never settle on a cached plan, and planning takes longer than running them.
+	defaultRandomPageCost = "1.1"
+)
 
 // Store runs queries on the pool and starts transactions.
 type Store struct {
@@ -28,10 +36,8 @@ func Open(ctx context.Context, url string) (*Store, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	if config.ConnConfig.ConnectTimeout == 0 {
-		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
-	}
-	config.AfterConnect = registerUTCTimestamps
+	applyDefaults(config)
+	config.AfterConnect = registerTypes
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create PostgreSQL pool: %w", err)
@@ -39,12 +45,26 @@ func Open(ctx context.Context, url string) (*Store, error) {
 	return &Store{Queries: New(pool), Pool: pool}, nil
 }
 
-func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
+// applyDefaults sets the parameters that the URL leaves out.
+func applyDefaults(config *pgxpool.Config) {
+	if config.ConnConfig.ConnectTimeout == 0 {
+		config.ConnConfig.ConnectTimeout = defaultConnectTimeout
+	}
+	if !strings.Contains(config.ConnString(), "pool_max_conns") {
+		config.MaxConns = max(config.MaxConns, minDefaultPoolSize)
+	}
+	if parameters := config.ConnConfig.RuntimeParams; parameters["random_page_cost"] == "" {
+		parameters["random_page_cost"] = defaultRandomPageCost
+	}
+}
+
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 	return nil
 }
 

@@ -20,7 +20,7 @@ func ConvertTotals(totals Totals) api.Totals {
 	}
 	bill := totals.Bill()
 	return api.Totals{
-		KWhImported:       ConvertMeasurement(totals.getImported()),
+		KWhImported:       ConvertMeasurement(Measurement{Energy: totals.Usage.Total, IsMeasured: totals.HasReadings()}),
 		KWhOffpeak:        totals.Usage.Offpeak.KWh(),
 		KWhExported:       ConvertMeasurement(totals.Exported),
 		EnergyCostEur:     totals.Cost.Total().Euros(),
@@ -69,13 +69,15 @@ func convertPeriods(periods []Period) []api.ConsumptionItem {
 	for index, period := range periods {
 		items[index] = api.ConsumptionItem{
 			Start:             period.Start,
-			KWhImported:       ConvertMeasurement(period.getImported()),
-			KWhOffpeak:        period.Usage.Offpeak.KWh(),
-			EnergyCostEur:     period.Cost.Total().Euros(),
-			OffpeakCostEur:    period.Cost.Offpeak.Euros(),
-			StandingChargeEur: period.StandingCharge.Euros(),
+			KWhOffpeak:        period.Usage.Offpeak.FormatKWh(),
+			EnergyCostEur:     period.Cost.Total().FormatEuros(),
+			OffpeakCostEur:    period.Cost.Offpeak.FormatEuros(),
+			StandingChargeEur: period.StandingCharge.FormatEuros(),
 			CoverageRatio:     period.CoverageRatio(),
 			IsFuture:          period.IsFuture && !period.HasReadings(),
+		}
+		if period.HasReadings() {
+			items[index].KWhImported = new(period.Usage.Total.FormatKWh())
 		}
 	}
 	return items
@@ -93,10 +95,6 @@ func convertHour(homeID uuid.UUID, hour Hour) api.Reading {
 		CostEur:         hour.Cost.Total().Euros(),
 		CoverageRatio:   hour.CoverageRatio(),
 	}
-}
-
-func (t Totals) getImported() Measurement {
-	return Measurement{Energy: t.Usage.Total, IsMeasured: t.HasReadings()}
 }
 
 // ConvertMeasurement returns the energy in kWh, or nil if it was not measured.
