@@ -35,8 +35,8 @@ func (q *Queries) LoadReadingRows(ctx context.Context, homeID uuid.UUID, selecti
 			batch.Queue(query, homeID, dates.From, dates.To).Query(readRows)
 		}
 	}
-	queueRange(listDailyTotals, selection.DailyTotals, appendRowsTo(&result.Totals))
-	queueRange(listMonthlyTotals, selection.MonthlyTotals, appendRowsTo(&result.Totals))
+	queueRange(listDailyTotals, selection.DailyTotals, result.appendTotals)
+	queueRange(listMonthlyTotals, selection.MonthlyTotals, result.appendTotals)
 	queueRange(listIntervalDays, selection.IntervalDays, appendRowsTo(&result.IntervalDays))
 	err := q.db.SendBatch(ctx, &batch).Close()
 	return result, err
@@ -47,4 +47,19 @@ func appendRowsTo[Row any](target *[]Row) func(pgx.Rows) error {
 		*target, err = pgx.AppendRows(*target, rows, pgx.RowToStructByPos[Row])
 		return err
 	}
+}
+
+// appendTotals scans without the reflection of appendRowsTo, because a request reads up to hundreds of totals.
+func (r *ReadingRows) appendTotals(rows pgx.Rows) error {
+	var row ListDailyTotalsRow
+	columns := []any{
+		&row.Date, &row.CoveredMinutes, &row.ImportedMwh, &row.OffpeakMwh, &row.BaseMwh, &row.PeakCostPicoeur,
+		&row.OffpeakCostPicoeur, &row.BaseCostPicoeur, &row.ExportedMwh, &row.ProducedMwh, &row.SelfConsumedMwh,
+		&row.LinkImportedMwh, &row.LinkCoveredMinutes, &row.IsSplitEstimated, &row.IsPriceEstimated,
+	}
+	_, err := pgx.ForEachRow(rows, columns, func() error {
+		r.Totals = append(r.Totals, row)
+		return nil
+	})
+	return err
 }
