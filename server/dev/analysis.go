@@ -33,16 +33,11 @@ func (e *environment) setUpAnalysis() {
 	})
 }
 
-// seedAnalysis adds the regulated base tariff as the comparison, and peers that use from 75 % to
+// seedAnalysis adds the regulated base tariff as the comparison, and peers that use about 75 % to
 // 165 % of the demo home's energy. The assessments follow from the readings.
 func (e *environment) seedAnalysis(ctx context.Context, demo demoHome) error {
 	if demo.isNew {
-		_, err := e.app.Tariffs.SaveComparison(ctx, demo.Ref, api.TariffInput{
-			Kind:                  api.TariffKindBase,
-			BaseRate:              new(decimal.RequireFromString("0.1985")),
-			StandingChargeMonthly: new(decimal.RequireFromString("23.76")),
-		})
-		if err != nil {
+		if err := e.seedComparisonTariff(ctx, demo); err != nil {
 			return err
 		}
 	}
@@ -64,6 +59,19 @@ func (e *environment) seedAnalysis(ctx context.Context, demo demoHome) error {
 		}
 		return batches
 	})
+}
+
+func (e *environment) seedComparisonTariff(ctx context.Context, demo demoHome) error {
+	current, err := e.app.Tariffs.GetCurrentVersion(ctx, demo.Ref)
+	if err != nil {
+		return err
+	}
+	_, err = e.app.Tariffs.SaveComparison(ctx, demo.Ref, api.TariffInput{
+		Kind:                  api.TariffKindBase,
+		BaseRate:              new(decimal.RequireFromString("0.2001")),
+		StandingChargeMonthly: &current.StandingChargeMonthly,
+	})
+	return err
 }
 
 func (e *environment) savePeers(ctx context.Context, homeID uuid.UUID, count int, listBatches func(int) []reading.Batch) error {

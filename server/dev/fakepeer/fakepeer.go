@@ -19,7 +19,8 @@ import (
 
 // SavePeer creates or updates the peer with the given index among the homes like profile.
 func SavePeer(ctx context.Context, application *app.App, profile api.Home, index int, batches ...reading.Batch) error {
-	email := fmt.Sprintf("peer-%s-%s-%d-%s-%d@example.com", profile.Type, profile.Heating, profile.Occupants, profile.Postcode, index)
+	email := fmt.Sprintf("peer-%s-%s-%d-%s-%d@example.com",
+		profile.Type, profile.Heating, profile.Occupants, profile.Postcode, index)
 	_, err := application.Accounts.SignUp(ctx, api.SignUpInput{Email: email, Password: rand.Text()})
 	if err != nil && !errors.Is(err, account.ErrEmailTaken) {
 		return err

@@ -33,9 +33,11 @@ func TestSelectItems(t *testing.T) {
 		"fills up to three with general advice": {[]string{"a"}, nil, []string{"a", "x", "y"}},
 		"adds no general advice to three items": {[]string{"a", "b", "c"}, nil, []string{"a", "b", "c"}},
 		"keeps the five largest savings":        {[]string{"a", "b", "c", "d", "e", "f"}, nil, []string{"a", "b", "c", "d", "e"}},
-		"keeps a done item that ranks sixth":    {[]string{"a", "b", "c", "d", "e", "f"}, []string{"f"}, []string{"a", "b", "c", "d", "f"}},
-		"keeps done general advice":             {[]string{"a", "b"}, []string{"z"}, []string{"a", "b", "z"}},
-		"omits a done item that became untrue":  {[]string{"a", "b", "c"}, []string{"d"}, []string{"a", "b", "c"}},
+		"keeps a done item that ranks sixth": {
+			[]string{"a", "b", "c", "d", "e", "f"}, []string{"f"}, []string{"a", "b", "c", "d", "f"},
+		},
+		"keeps done general advice":            {[]string{"a", "b"}, []string{"z"}, []string{"a", "b", "z"}},
+		"omits a done item that became untrue": {[]string{"a", "b", "c"}, []string{"d"}, []string{"a", "b", "c"}},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {

@@ -14,13 +14,15 @@ func TestAlwaysOnTargetsHalfOfLoadAboveEssentials(t *testing.T) {
 	input := newInput("2026-11", baseTariff, newConstantLoad(140))
 
 	// 40 W for 720 hours at €0.20.
-	assertAdvice(t, input, "always_on", "Your home draws about 140 W even at rest. Switching off 40 W of standby would help.", "5.76")
+	assertAdvice(t, input, "always_on",
+		"Your home draws about 140 W even at rest. Switching off 40 W of standby would help.", "5.76")
 }
 
 func TestAlwaysOnTargetsNoMoreThanTypicalStandby(t *testing.T) {
 	input := newInput("2026-11", baseTariff, newConstantLoad(700))
 
-	assertAdvice(t, input, "always_on", "Your home draws about 700 W even at rest. Switching off 50 W of standby would help.", "7.20")
+	assertAdvice(t, input, "always_on",
+		"Your home draws about 700 W even at rest. Switching off 50 W of standby would help.", "7.20")
 }
 
 func TestAlwaysOnIgnoresFridgeAndRouter(t *testing.T) {

@@ -82,7 +82,8 @@ func TestTariffComparisonIsHiddenWithoutRates(t *testing.T) {
 func TestTariffComparisonUsesItsOwnWindowsAndStandingCharge(t *testing.T) {
 	_, user := newNovemberUser(t, apitest.NewBaseTariffInput())
 	input := apitest.NewOffpeakTariffInput()
-	input.OffpeakWindows, input.StandingChargeMonthly = []api.OffpeakWindow{{Start: "00:00", End: "12:00"}}, apitest.NewDecimal("7.2")
+	input.OffpeakWindows = []api.OffpeakWindow{{Start: "00:00", End: "12:00"}}
+	input.StandingChargeMonthly = apitest.NewDecimal("7.2")
 	user.SaveComparisonTariff(input)
 
 	actual := user.GetAnalysis("2026-11").TariffComparison

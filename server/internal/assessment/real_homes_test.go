@@ -90,7 +90,8 @@ func (h realHome) signUp(t *testing.T, server *apitest.Server) *apitest.User {
 		reading.DirectionExport:     realdata.ColumnExported,
 		reading.DirectionProduction: realdata.ColumnProduced,
 	} {
-		server.SaveReadings(user, reading.Batch{Source: reading.SourceImport, Direction: direction, Intervals: moveToParis(columns[column])})
+		intervals := moveToParis(columns[column])
+		server.SaveReadings(user, reading.Batch{Source: reading.SourceImport, Direction: direction, Intervals: intervals})
 	}
 	if h.deviceType != "" {
 		fixture{user, server}.saveDevice(h.deviceType, moveToParis(columns[h.deviceColumn]))

@@ -67,7 +67,9 @@ func TestEstimateAlwaysOnWatts(t *testing.T) {
 		"ignores a power cut":                  {load: usualLoad.WithDates("2027-02-10", "2027-02-10", 0)},
 		"ignores a tank that heats all night":  {load: analysistest.NewConstantLoad(140).WithHours(0, 6, 2200)},
 		"ignores hours hidden by solar panels": {usualLoad.WithHours(9, 17, 0), habit.Equipment{HasSolar: true}},
-		"ignores days supplied by a battery":   {usualLoad.WithDates("2027-02-01", "2027-02-20", 10), habit.Equipment{HasBattery: true}},
+		"ignores days supplied by a battery": {
+			usualLoad.WithDates("2027-02-01", "2027-02-20", 10), habit.Equipment{HasBattery: true},
+		},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
