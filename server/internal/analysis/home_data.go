@@ -17,8 +17,6 @@ type HomeData struct {
 	Profile database.Home
 	Tariffs tariff.History
 	Days    []reading.Day
-	// Simulation is nil unless the home has a tariff and a comparison tariff.
-	Simulation *Simulation
 }
 
 // LoadHomeData reads what the analysis and the advice need about dates.
@@ -32,14 +30,32 @@ func LoadHomeData(
 	if data.Tariffs, err = tariff.LoadHistory(ctx, queries, ref.ID); err != nil {
 		return data, err
 	}
-	if data.Days, err = readings.ListDays(ctx, queries, ref, dates); err != nil {
-		return data, err
-	}
-	comparison, err := tariff.LoadComparison(ctx, queries, ref.ID)
-	if err != nil || comparison == nil || len(data.Tariffs) == 0 {
-		return data, err
-	}
-	data.Simulation = &Simulation{Tariffs: data.Tariffs, Comparison: *comparison, ActualDays: data.Days}
-	data.Simulation.SimulatedDays, err = readings.SimulateDays(ctx, queries, ref, dates, *comparison)
+	data.Days, err = readings.ListDays(ctx, queries, ref, dates)
 	return data, err
+}
+
+// ComparisonData is a home's comparison tariff, and its days priced under that tariff.
+type ComparisonData struct {
+	// Tariff is nil if the user has entered none.
+	Tariff *tariff.Tariff
+	Days   []reading.Day
+}
+
+// LoadComparisonData prices dates under the home's comparison tariff.
+func LoadComparisonData(
+	ctx context.Context, queries *database.Queries, readings *reading.Service, ref home.Ref, dates calendar.Range,
+) (data ComparisonData, err error) {
+	if data.Tariff, err = tariff.LoadComparison(ctx, queries, ref.ID); err != nil || data.Tariff == nil {
+		return data, err
+	}
+	data.Days, err = readings.SimulateDays(ctx, queries, ref, dates, *data.Tariff)
+	return data, err
+}
+
+// NewSimulation pairs data and comparison, loaded for the same dates. It returns nil unless both have a tariff.
+func NewSimulation(data HomeData, comparison ComparisonData) *Simulation {
+	if len(data.Tariffs) == 0 || comparison.Tariff == nil {
+		return nil
+	}
+	return &Simulation{Tariffs: data.Tariffs, Comparison: *comparison.Tariff, ActualDays: data.Days, SimulatedDays: comparison.Days}
 }

@@ -3,8 +3,10 @@ package analysis
 
 import (
 	"context"
+	"errors"
 
 	"github.com/jonboulle/clockwork"
+	"golang.org/x/sync/errgroup"
 
 	"voltine/server/api"
 	"voltine/server/internal/apperror"
@@ -12,6 +14,7 @@ import (
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/database"
 	"voltine/server/internal/home"
+	"voltine/server/internal/money"
 	"voltine/server/internal/peer"
 	"voltine/server/internal/reading"
 )
@@ -46,49 +49,66 @@ func (s *Service) AnalyzeMonth(ctx context.Context, ref home.Ref, requestedMonth
 		return api.Analysis{}, apperror.NewInvalidField("month", "out_of_range")
 	}
 
-	analysis, err := s.buildAnalysis(ctx, ref, month, today)
+	// Repricing a year of intervals takes as long as all the other reads together.
+	var group errgroup.Group
+	var comparison ComparisonData
+	group.Go(func() (err error) {
+		comparison, err = LoadComparisonData(ctx, s.store.Queries, s.readings, ref, GetTrailingYear(month))
+		return err
+	})
+	figures, err := s.loadFigures(ctx, ref, month, min(month, today.Month()-1))
+	if err := errors.Join(err, group.Wait()); err != nil {
+		return api.Analysis{}, err
+	}
+
+	analysis := figures.buildAnalysis(NewSimulation(figures.data, comparison), today)
 	for selectableMonth := today.Month(); selectableMonth >= firstMonth; selectableMonth-- {
 		analysis.Months = append(analysis.Months, selectableMonth.String())
 	}
-	return analysis, err
+	return analysis, nil
 }
 
-func (s *Service) buildAnalysis(
-	ctx context.Context, ref home.Ref, month calendar.Month, today calendar.Date,
-) (api.Analysis, error) {
-	queries := s.store.Queries
-	data, err := LoadHomeData(ctx, queries, s.readings, ref, GetTrailingYear(month))
-	if err != nil {
-		return api.Analysis{}, err
-	}
-	summary := SummarizeMonth(data.Days, month)
-	detail, err := LoadMonthDetail(ctx, queries, s.readings, data, summary)
-	if err != nil {
-		return api.Analysis{}, err
-	}
-	monthlyBudget, err := budget.LoadMonthlyBudget(ctx, queries, ref.ID, month)
-	if err != nil {
-		return api.Analysis{}, err
-	}
-	peerMonth := min(month, today.Month()-1)
-	distributions, err := peer.LoadDistributions(ctx, queries, data.Profile, peerMonth)
-	if err != nil {
-		return api.Analysis{}, err
-	}
+// monthFigures is everything that an analysis reads, except the comparison tariff.
+type monthFigures struct {
+	data    HomeData
+	summary MonthSummary
+	detail  MonthDetail
+	budget  *money.Amount
+	peers   api.PeerComparison
+}
 
-	latestTariff := data.Tariffs.VersionOn(min(month.Range().To-1, today)).Tariff
+func (s *Service) loadFigures(ctx context.Context, ref home.Ref, month, peerMonth calendar.Month) (f monthFigures, err error) {
+	queries := s.store.Queries
+	if f.data, err = LoadHomeData(ctx, queries, s.readings, ref, GetTrailingYear(month)); err != nil {
+		return f, err
+	}
+	f.summary = SummarizeMonth(f.data.Days, month)
+	if f.detail, err = LoadMonthDetail(ctx, queries, s.readings, f.data, f.summary); err != nil {
+		return f, err
+	}
+	if f.budget, err = budget.LoadMonthlyBudget(ctx, queries, ref.ID, month); err != nil {
+		return f, err
+	}
+	distributions, err := peer.LoadDistributions(ctx, queries, f.data.Profile, peerMonth)
+	f.peers = ComparePeers(SummarizeMonth(f.data.Days, peerMonth), distributions[peerMonth])
+	return f, err
+}
+
+func (f monthFigures) buildAnalysis(simulation *Simulation, today calendar.Date) api.Analysis {
+	month := f.summary.Month
+	latestTariff := f.data.Tariffs.VersionOn(min(month.Range().To-1, today)).Tariff
 	analysis := api.Analysis{
 		Month:  month.String(),
-		Totals: reading.ConvertTotals(summary.Totals),
-		Budget: budget.NewProgress(monthlyBudget, summary.Bill().Total),
-		Peers:  ComparePeers(SummarizeMonth(data.Days, peerMonth), distributions[peerMonth]),
-		Habits: describeHabits(detail, month, latestTariff),
+		Totals: reading.ConvertTotals(f.summary.Totals),
+		Budget: budget.NewProgress(f.budget, f.summary.Bill().Total),
+		Peers:  f.peers,
+		Habits: describeHabits(f.detail, month, latestTariff),
 	}
-	if data.Simulation != nil {
-		analysis.TariffComparison = describeSimulation(*data.Simulation, month, latestTariff)
+	if simulation != nil {
+		analysis.TariffComparison = describeSimulation(*simulation, month, latestTariff)
 	}
-	if detail.Equipment.HasSolar {
-		analysis.Solar = describeSolar(summary, data)
+	if f.detail.Equipment.HasSolar {
+		analysis.Solar = describeSolar(f.summary, f.data)
 	}
-	return analysis, nil
+	return analysis
 }

@@ -15,7 +15,8 @@ import (
 )
 
 func (s *Service) loadAdviceInput(
-	ctx context.Context, queries *database.Queries, data analysis.HomeData, summary analysis.MonthSummary,
+	ctx context.Context, queries *database.Queries,
+	data analysis.HomeData, simulation *analysis.Simulation, summary analysis.MonthSummary,
 ) (advice.Input, error) {
 	detail, err := analysis.LoadMonthDetail(ctx, queries, s.readings, data, summary)
 	if err != nil {
@@ -30,7 +31,7 @@ func (s *Service) loadAdviceInput(
 		MonthDetail:      detail,
 		Days:             data.Days,
 		Tariffs:          data.Tariffs,
-		Simulation:       data.Simulation,
+		Simulation:       simulation,
 		WaterHeaterHours: deviceHours[gateway.TypeWaterHeater],
 		ChargerHours:     deviceHours[gateway.TypeEVCharger],
 	}, nil

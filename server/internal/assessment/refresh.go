@@ -84,13 +84,18 @@ func (s *Service) writeAssessments(
 	if err != nil {
 		return err
 	}
+	comparison, err := analysis.LoadComparisonData(ctx, queries, s.readings, ref, dates)
+	if err != nil {
+		return err
+	}
+	simulation := analysis.NewSimulation(data, comparison)
 
 	var emptyMonths []calendar.Date
 	for month := firstMonth; month <= lastMonth; month++ {
 		summary := analysis.SummarizeMonth(data.Days, month)
 		if !summary.HasReadings() {
 			emptyMonths = append(emptyMonths, month.FirstDate())
-		} else if err := s.writeAssessment(ctx, queries, data, summary); err != nil {
+		} else if err := s.writeAssessment(ctx, queries, data, simulation, summary); err != nil {
 			return fmt.Errorf("write assessment of %s: %w", month, err)
 		}
 	}
@@ -103,9 +108,10 @@ func (s *Service) writeAssessments(
 }
 
 func (s *Service) writeAssessment(
-	ctx context.Context, queries *database.Queries, data analysis.HomeData, summary analysis.MonthSummary,
+	ctx context.Context, queries *database.Queries,
+	data analysis.HomeData, simulation *analysis.Simulation, summary analysis.MonthSummary,
 ) error {
-	input, err := s.loadAdviceInput(ctx, queries, data, summary)
+	input, err := s.loadAdviceInput(ctx, queries, data, simulation, summary)
 	if err != nil {
 		return err
 	}
