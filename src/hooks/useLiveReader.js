@@ -22,5 +22,9 @@ export function useSelectLiveReader(options) {
 
 /** Stops recording live readings. The stored ones are kept. */
 export function useStopLiveReader(options) {
-  return useApiMutation({ mutationFn: () => api.delete('/live-reader'), invalidates: LIVE_READER_QUERY_KEYS, ...options });
+  return useApiMutation({
+    mutationFn: () => api.delete('/live-reader'),
+    invalidates: LIVE_READER_QUERY_KEYS,
+    ...options,
+  });
 }

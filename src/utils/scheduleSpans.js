@@ -1,12 +1,10 @@
 /** Lays schedules out on 24-hour timelines. Whether two schedules overlap is the server's decision. */
-import { addDays } from 'date-fns/addDays';
 import { getISODay } from 'date-fns/getISODay';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
+import { addDuration } from './period';
 import { formatTimeOfDay, splitAtMidnight } from './timeOfDay';
 
-const shiftDate = (date, dayCount) => lightFormat(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
 const listStartWeekdays = ({ days, date }) => (date ? [getISODay(parseISO(date))] : days);
 const getNextWeekday = (weekday) => (weekday % 7) + 1;
 
@@ -16,12 +14,12 @@ export const isOvernight = ({ start, end }) => end < start;
 /** Returns whether a dated schedule has ended by the wall-clock `time` of `today`. */
 export function isFinished(schedule, today, time) {
   if (!schedule.date) return false;
-  const endDate = shiftDate(schedule.date, isOvernight(schedule) ? 1 : 0);
+  const endDate = addDuration(schedule.date, { days: isOvernight(schedule) ? 1 : 0 });
   return `${endDate} ${schedule.end}` <= `${today} ${time}`;
 }
 
 /** Returns whether a schedule is weekly, or starts less than 7 days after `today`. */
-export const startsWithinWeek = ({ date }, today) => !date || date < shiftDate(today, 7);
+export const startsWithinWeek = ({ date }, today) => !date || date < addDuration(today, { days: 7 });
 
 /** Returns the spans of `weekday` in which `schedule` runs. The part after midnight belongs to the next day. */
 export function listWeekdaySpans(schedule, weekday) {

@@ -52,7 +52,12 @@ export const DeviceCard = memo(function DeviceCard({ device, isOnDashboard = fal
       </Card>
       {hasSwitch && (
         <View style={styles.switch}>
-          <Switch label={device.name} value={control.state.on} onChange={control.setPower} disabled={control.isDisabled} />
+          <Switch
+            label={device.name}
+            value={control.state.on}
+            onChange={control.setPower}
+            disabled={control.isDisabled}
+          />
         </View>
       )}
     </View>

@@ -3,6 +3,7 @@ export { default as analysis } from './analysis.json';
 export { default as auth } from './auth.json';
 export { default as budget } from './budget.json';
 export { default as common } from './common.json';
+export { default as connections } from './connections.json';
 export { default as consumption } from './consumption.json';
 export { default as dashboard } from './dashboard.json';
 export { default as devices } from './devices.json';

@@ -20,7 +20,11 @@ export function ConnectionScreen({ navigation, route }) {
       <>
         <ConnectionStatus isOnline={connection.online} />
         <ConnectionSetup connection={connection} />
-        <DeleteButton texts={t('revoke', { returnObjects: true })} mutation={revocation} onDeleted={() => navigation.goBack()} />
+        <DeleteButton
+          texts={t('revoke', { returnObjects: true })}
+          mutation={revocation}
+          onDeleted={() => navigation.goBack()}
+        />
       </>
     );
   }

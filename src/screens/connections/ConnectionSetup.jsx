@@ -26,7 +26,14 @@ function SettingRow({ label, value, onShare }) {
           <Text color="textSecondary">{t('setup.passwordHidden')}</Text>
         )}
       </View>
-      {Boolean(value) && <IconButton icon="copy-outline" tint="field" label={t('setup.shareValue', { label })} onPress={() => onShare(value)} />}
+      {Boolean(value) && (
+        <IconButton
+          icon="copy-outline"
+          tint="field"
+          label={t('setup.shareValue', { label })}
+          onPress={() => onShare(value)}
+        />
+      )}
     </Row>
   );
 }
@@ -64,7 +71,15 @@ export function ConnectionSetup({ connection }) {
         {settings.map(({ label, value }) => (
           <SettingRow key={label} label={label} value={value} onShare={shareText} />
         ))}
-        {Boolean(password) && <Button variant="link" icon="share-outline" label={t('setup.shareAll')} onPress={shareAllSettings} style={styles.shareAll} />}
+        {Boolean(password) && (
+          <Button
+            variant="link"
+            icon="share-outline"
+            label={t('setup.shareAll')}
+            onPress={shareAllSettings}
+            style={styles.shareAll}
+          />
+        )}
       </ListCard>
       <Card>
         <Text role="heading" variant="heading">

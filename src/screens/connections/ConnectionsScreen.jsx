@@ -31,7 +31,9 @@ export function ConnectionsScreen({ navigation }) {
     <DevicesFeatureGuard header={header}>
       <Screen header={header} footer={footer} onRefresh={query.refetch}>
         <QueryView query={query}>
-          {(connections) => (connections.length > 0 ? <ListCard>{connections.map(renderRow)}</ListCard> : <NoConnectionView />)}
+          {(connections) =>
+            connections.length > 0 ? <ListCard>{connections.map(renderRow)}</ListCard> : <NoConnectionView />
+          }
         </QueryView>
       </Screen>
     </DevicesFeatureGuard>

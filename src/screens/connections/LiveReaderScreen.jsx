@@ -34,7 +34,11 @@ function ReaderStatus({ reader }) {
   return (
     <>
       <Card>
-        <EmptyView {...STATUS_APPEARANCES[status]} title={t(`reader.${status}.title`)} message={t(`reader.${status}.message`)} />
+        <EmptyView
+          {...STATUS_APPEARANCES[status]}
+          title={t(`reader.${status}.title`)}
+          message={t(`reader.${status}.message`)}
+        />
       </Card>
       <ListCard>
         <ListRow
@@ -65,7 +69,9 @@ export function LiveReaderScreen({ navigation }) {
   return (
     <DevicesFeatureGuard header={header}>
       <Screen header={header} footer={footer} onRefresh={refreshReader}>
-        <QueryView query={query}>{(reader) => (reader ? <ReaderStatus reader={reader} /> : <LiveReaderSetup />)}</QueryView>
+        <QueryView query={query}>
+          {(reader) => (reader ? <ReaderStatus reader={reader} /> : <LiveReaderSetup />)}
+        </QueryView>
       </Screen>
     </DevicesFeatureGuard>
   );

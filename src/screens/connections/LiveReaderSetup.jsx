@@ -29,7 +29,11 @@ function ReaderPicker({ readers, connections }) {
         {title}
       </Text>
       <OptionList label={title} options={options} value={selectedIndex} onChange={setPickedIndex} />
-      <Button label={t('reader.use')} onPress={() => selection.mutate(readers[selectedIndex])} isLoading={selection.isPending} />
+      <Button
+        label={t('reader.use')}
+        onPress={() => selection.mutate(readers[selectedIndex])}
+        isLoading={selection.isPending}
+      />
     </Card>
   );
 }

@@ -44,7 +44,10 @@ function CreatedConnection({ connection, onDone }) {
   const { t } = useTranslation('connections');
   const isOnline = useConnections().data?.some(({ id, online }) => id === connection.id && online);
   return (
-    <Screen header={<ScreenHeader title={connection.name} />} footer={<Button label={t('actions.done')} onPress={onDone} />}>
+    <Screen
+      header={<ScreenHeader title={connection.name} />}
+      footer={<Button label={t('actions.done')} onPress={onDone} />}
+    >
       <Banner tone="warning" icon="key-outline" title={t('create.onceTitle')} message={t('create.onceMessage')} />
       <ConnectionSetup connection={connection} />
       <ConnectionStatus isOnline={isOnline} />
@@ -56,7 +59,9 @@ function CreatedConnection({ connection, onDone }) {
 export function NewConnectionScreen({ navigation, route }) {
   // The password stays in this state: route params and the query cache can outlive the screen.
   const [connection, setConnection] = useState(null);
-  const protocols = Object.keys(PROTOCOLS).filter((protocol) => !route.params?.isForMeterReader || PROTOCOLS[protocol].hasMeterReader);
+  const protocols = Object.keys(PROTOCOLS).filter(
+    (protocol) => !route.params?.isForMeterReader || PROTOCOLS[protocol].hasMeterReader,
+  );
 
   return connection ? (
     <CreatedConnection connection={connection} onDone={() => navigation.goBack()} />

@@ -16,7 +16,9 @@ function FirstDevicePrompt() {
   // Reads the cache only: the Dashboard makes a single request.
   const features = useFeatures({ enabled: false }).data;
   if (features?.devices === false) return null;
-  return <LinkCard icon="toggle-outline" title={t('prompt.title')} subtitle={t('prompt.subtitle')} onPress={openDevices} />;
+  return (
+    <LinkCard icon="toggle-outline" title={t('prompt.title')} subtitle={t('prompt.subtitle')} onPress={openDevices} />
+  );
 }
 
 /** The Dashboard's quick toggles: the first few devices, starting with those that have a switch. */

@@ -20,7 +20,11 @@ import { HardwareFields, RequiredTextField } from './DeviceFields';
 function TypeField({ control }) {
   const { t } = useTranslation('devices');
   const { field, fieldState } = useController({ control, name: 'type', rules: { required: t('form.typeRequired') } });
-  const options = Object.entries(DEVICE_TYPES).map(([value, { icon }]) => ({ value, icon, label: t(`types.${value}`) }));
+  const options = Object.entries(DEVICE_TYPES).map(([value, { icon }]) => ({
+    value,
+    icon,
+    label: t(`types.${value}`),
+  }));
   return (
     <Field label={t('form.type')} error={fieldState.error?.message}>
       <ChipGroup label={t('form.type')} options={options} value={field.value} onChange={field.onChange} />
@@ -39,7 +43,12 @@ function AddDeviceForm({ header, connections, announcedDevices }) {
 
   return (
     <FormScreen form={form} header={header} submitLabel={t('add.submit')}>
-      <AnnouncedDevicesCard devices={announcedDevices} connections={connections} selectedDevice={selectedDevice} onSelect={selectDevice} />
+      <AnnouncedDevicesCard
+        devices={announcedDevices}
+        connections={connections}
+        selectedDevice={selectedDevice}
+        onSelect={selectDevice}
+      />
       <Card>
         <TypeField control={control} />
         <RequiredTextField control={control} name="name" label={t('form.name')} />

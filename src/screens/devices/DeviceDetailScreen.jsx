@@ -16,7 +16,11 @@ export function DeviceDetailScreen({ navigation, route }) {
   const refreshDevice = useRefreshQueries(DEVICE_QUERY_KEYS);
   const { id } = route.params;
   const settingsButton = (
-    <IconButton icon="ellipsis-horizontal" label={t('edit.title')} onPress={() => navigation.navigate('DeviceEditor', { id })} />
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('edit.title')}
+      onPress={() => navigation.navigate('DeviceEditor', { id })}
+    />
   );
 
   return (

@@ -26,7 +26,12 @@ function DeviceEditor({ device, onSaved }) {
   return (
     <FormScreen form={form} header={<ScreenHeader title={t('edit.title')} />}>
       <ListCard>
-        <ListRow icon={icon} iconTint={tint} title={t(`types.${device.type}`)} subtitle={t('edit.gatewayId', { id: device.gatewayId })} />
+        <ListRow
+          icon={icon}
+          iconTint={tint}
+          title={t(`types.${device.type}`)}
+          subtitle={t('edit.gatewayId', { id: device.gatewayId })}
+        />
       </ListCard>
       <Card>
         <RequiredTextField control={form.control} name="name" label={t('form.name')} />

@@ -12,7 +12,8 @@ export function DeviceLoader({ deviceId, children }) {
   const query = useDevice(deviceId);
 
   if (query.data) return children(query.data, query);
-  if (query.data === undefined || query.isFetching) return <PendingScreen header={<ScreenHeader />} queries={[query]} />;
+  if (query.data === undefined || query.isFetching)
+    return <PendingScreen header={<ScreenHeader />} queries={[query]} />;
   return (
     <Screen header={<ScreenHeader />}>
       <EmptyView

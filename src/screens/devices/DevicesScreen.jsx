@@ -35,7 +35,12 @@ function DeviceList({ devices, onAdd }) {
   return (
     <>
       {devices.length === 0 ? (
-        <EmptyView title={t('empty.title')} message={t('empty.message')} actionLabel={t('add.title')} onAction={onAdd} />
+        <EmptyView
+          title={t('empty.title')}
+          message={t('empty.message')}
+          actionLabel={t('add.title')}
+          onAction={onAdd}
+        />
       ) : (
         <>
           <SuggestionsLink />

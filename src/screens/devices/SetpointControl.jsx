@@ -39,7 +39,9 @@ export function SetpointControl({ capabilities, control }) {
         ratio={((state.setpointC ?? minC) - minC) / (maxC - minC)}
         label={t('control.setTo')}
         figure={formatSetpoint(state)}
-        caption={state.temperatureC !== undefined && t('control.room', { temperature: formatTemperature(state.temperatureC) })}
+        caption={
+          state.temperatureC !== undefined && t('control.room', { temperature: formatTemperature(state.temperatureC) })
+        }
         isActive={!isDisabled && !isSwitchedOff}
       />
       <Row gap={SPACING.xs} justify="space-between" style={styles.buttons}>

@@ -33,7 +33,9 @@ export function ConfirmRequestSheet({ device, request, onClose, onSuccess = onCl
       isLoading={mutation.isPending}
       onClose={onClose}
     >
-      {finalState && <OptionList label={t('finalState.title')} options={options} value={finalState} onChange={setFinalState} />}
+      {finalState && (
+        <OptionList label={t('finalState.title')} options={options} value={finalState} onChange={setFinalState} />
+      )}
     </ConfirmSheet>
   );
 }

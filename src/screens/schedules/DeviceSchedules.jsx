@@ -19,7 +19,10 @@ function NextChange({ change }) {
   const { formatDate, formatTime, getToday } = useFormat();
   const { formatAction } = useScheduleFormat();
   const isToday = formatDate(change.at, 'yyyy-MM-dd') === getToday();
-  const when = t(isToday ? 'next.today' : 'next.later', { date: formatDate(change.at, 'EEE d MMM'), time: formatTime(change.at) });
+  const when = t(isToday ? 'next.today' : 'next.later', {
+    date: formatDate(change.at, 'EEE d MMM'),
+    time: formatTime(change.at),
+  });
   const label = t(`next.${change.action}.${change.isEnd ? 'end' : 'start'}`, { when, value: formatAction(change) });
   return <Pill icon="time-outline" label={label} />;
 }
@@ -29,7 +32,13 @@ function FailedRunBanner({ failedRun }) {
   const { formatDate, formatTime } = useFormat();
   const { at, errorCode } = failedRun;
   const messageKey = errorCode === 'device_offline' ? 'failedRun.unreachable' : 'failedRun.notConfirmed';
-  return <Banner tone="error" title={t('failedRun.title')} message={t(messageKey, { date: formatDate(at, 'd MMMM'), time: formatTime(at) })} />;
+  return (
+    <Banner
+      tone="error"
+      title={t('failedRun.title')}
+      message={t(messageKey, { date: formatDate(at, 'd MMMM'), time: formatTime(at) })}
+    />
+  );
 }
 
 function SchedulesCard({ device, schedules, nextChange }) {
@@ -52,7 +61,13 @@ function SchedulesCard({ device, schedules, nextChange }) {
           {nextChange && <NextChange change={nextChange} />}
           <View style={styles.rows}>
             {schedules.map((schedule) => (
-              <ScheduleRow key={schedule.id} device={device} schedule={schedule} isFinished={hasFinished(schedule)} onEdit={() => setEditor({ schedule })} />
+              <ScheduleRow
+                key={schedule.id}
+                device={device}
+                schedule={schedule}
+                isFinished={hasFinished(schedule)}
+                onEdit={() => setEditor({ schedule })}
+              />
             ))}
           </View>
         </>

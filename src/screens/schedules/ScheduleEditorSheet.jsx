@@ -28,16 +28,37 @@ export function ScheduleEditorSheet({ device, schedule, otherSchedules, onClose 
       title={t(schedule ? 'editor.editTitle' : 'editor.newTitle')}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('editor.save')} onPress={form.submit} isLoading={formState.isSubmitting} disabled={Boolean(overlappingSchedule)} />}
+      footer={
+        <Button
+          label={t('editor.save')}
+          onPress={form.submit}
+          isLoading={formState.isSubmitting}
+          disabled={Boolean(overlappingSchedule)}
+        />
+      }
     >
       <DayFields control={control} draft={draft} />
-      <TimeFields control={control} draft={draft} otherSchedules={otherSchedules} overlappingSchedule={overlappingSchedule} />
+      <TimeFields
+        control={control}
+        draft={draft}
+        otherSchedules={otherSchedules}
+        overlappingSchedule={overlappingSchedule}
+      />
       <ActionFields control={control} draft={draft} device={device} />
       {schedule && (
-        <Button variant="dangerLink" label={t('delete.action')} onPress={() => setUnconfirmedRequest(buildDeleteRequest(schedule))} />
+        <Button
+          variant="dangerLink"
+          label={t('delete.action')}
+          onPress={() => setUnconfirmedRequest(buildDeleteRequest(schedule))}
+        />
       )}
       {unconfirmedRequest && (
-        <ConfirmRequestSheet device={device} request={unconfirmedRequest} onSuccess={onClose} onClose={() => setUnconfirmedRequest(null)} />
+        <ConfirmRequestSheet
+          device={device}
+          request={unconfirmedRequest}
+          onSuccess={onClose}
+          onClose={() => setUnconfirmedRequest(null)}
+        />
       )}
     </BottomSheet>
   );

@@ -2,7 +2,16 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError, FieldRow, FormDateField, FormTimeField, SegmentedControl, Stepper, Timeline, WeekdayPicker } from '@/components/ui';
+import {
+  FieldError,
+  FieldRow,
+  FormDateField,
+  FormTimeField,
+  SegmentedControl,
+  Stepper,
+  Timeline,
+  WeekdayPicker,
+} from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useScheduleFormat } from '@/hooks/useScheduleFormat';
 import { listScheduleActions } from '@/utils/deviceControls';
@@ -28,11 +37,23 @@ export function DayFields({ control, draft }) {
 
   return (
     <>
-      <UnlabelledField component={SegmentedControl} control={control} name="repeat" label={t('editor.repeat')} options={options} />
+      <UnlabelledField
+        component={SegmentedControl}
+        control={control}
+        name="repeat"
+        label={t('editor.repeat')}
+        options={options}
+      />
       {draft.date ? (
         <FormDateField control={control} name="date" label={t('editor.date')} minimumDate={getToday()} />
       ) : (
-        <UnlabelledField component={WeekdayPicker} control={control} name="days" label={t('editor.days')} rules={{ validate: validateDays }} />
+        <UnlabelledField
+          component={WeekdayPicker}
+          control={control}
+          name="days"
+          label={t('editor.days')}
+          rules={{ validate: validateDays }}
+        />
       )}
     </>
   );
@@ -61,7 +82,13 @@ export function TimeFields({ control, draft, otherSchedules, overlappingSchedule
   return (
     <>
       <FieldRow>
-        <FormTimeField control={control} name="start" label={t('editor.start')} rules={{ deps: ['end'] }} isInvalid={Boolean(overlappingSchedule)} />
+        <FormTimeField
+          control={control}
+          name="start"
+          label={t('editor.start')}
+          rules={{ deps: ['end'] }}
+          isInvalid={Boolean(overlappingSchedule)}
+        />
         <FormTimeField
           control={control}
           name="end"
@@ -86,7 +113,13 @@ export function ActionFields({ control, draft, device }) {
   return (
     <>
       {options.length > 1 && (
-        <UnlabelledField component={SegmentedControl} control={control} name="action" label={t('editor.action')} options={options} />
+        <UnlabelledField
+          component={SegmentedControl}
+          control={control}
+          name="action"
+          label={t('editor.action')}
+          options={options}
+        />
       )}
       {draft.action === 'setpoint' && range && (
         <UnlabelledField
