@@ -28,6 +28,18 @@ test('a cold start in airplane mode shows the cached chart with its "last update
   await expect(page.getByText(/You're offline · last updated 18:4\d/).last()).toBeVisible();
 });
 
+test('the cached Dashboard renders before any request finishes', async ({ page, server, account }) => {
+  await addReadings(server, account, [{ start: '2027-01-17T12:00:00+01:00', kWh: 4 }]);
+  await signIn(page, account);
+  await waitForStoredCache(page, '"monthToDate"');
+  // A route that is neither fulfilled nor continued stays pending.
+  await page.route(`${server.apiUrl}/**`, () => {});
+
+  await page.goto('/');
+
+  await expect(page.getByText('4.0 kWh · €1.00')).toBeVisible();
+});
+
 test('a save is blocked offline', async ({ page, context, account }) => {
   await signIn(page, account);
   await page.getByRole('button', { name: 'Set a monthly budget' }).click();

@@ -45,8 +45,8 @@ test('gives the coverage of a month with many missing readings', async () => {
 test('shows the forecast and its range against the budget', async () => {
   await renderDashboard();
 
-  expect(await screen.findByText('On track · about €142 by 31 Jan')).toBeVisible();
-  expect(screen.getByText('Likely between €131 and €149')).toBeVisible();
+  expect(await screen.findByText('On track')).toBeVisible();
+  expect(screen.getByText('About €142 by 31 Jan (€131 to €149)')).toBeVisible();
   expect(screen.getByText('54% of €150')).toBeVisible();
 });
 

@@ -16,7 +16,6 @@ import { useHeroColors } from './useHeroColors';
 const MIN_NORMAL_COVERAGE_RATIO = 0.9;
 
 function getOutlook(budget, forecast) {
-  if (!budget) return 'noBudget';
   if (budget.remainingEur < 0) return 'over';
   if (!forecast) return 'remaining';
   return forecast.isOverBudget ? 'atRisk' : 'onTrack';
@@ -26,35 +25,32 @@ function Caption({ isStrong = false, ...textProps }) {
   return <Text variant={isStrong ? 'captionStrong' : 'caption'} color={useHeroColors().text} {...textProps} />;
 }
 
-function Outlook({ dashboard: { today, budget, forecast } }) {
+function BudgetStatus({ budget, forecast }) {
   const { t } = useTranslation('dashboard');
-  const { formatDate, formatEuros, formatPercent } = useFormat();
+  const { formatEuros, formatPercent } = useFormat();
   const { formatBudget } = useLimitFormat();
-  const monthEnd = formatDate(getLastDate(getPeriod('month', today)), 'd MMM');
-  const remainder = formatEuros(Math.abs(budget?.remainingEur ?? 0));
-
+  const amount = formatEuros(Math.abs(budget.remainingEur));
+  const share = { percent: formatPercent(budget.usedPct / 100), budget: formatBudget(budget.budgetEur) };
   return (
-    <Row align="flex-start">
-      <View style={styles.outlook}>
-        <Caption>
-          <Caption isStrong>{t(`outlook.${getOutlook(budget, forecast)}`, { amount: remainder })}</Caption>
-          {forecast && ` · ${t('forecast.total', { amount: formatEuros(forecast.totalEur, 0), date: monthEnd })}`}
-        </Caption>
-        {forecast && (
-          <Caption>
-            {t('forecast.range', { low: formatEuros(forecast.lowEur, 0), high: formatEuros(forecast.highEur, 0) })}
-          </Caption>
-        )}
-      </View>
-      {budget && (
-        <Caption>
-          {t('month.budgetShare', {
-            percent: formatPercent(budget.usedPct / 100),
-            budget: formatBudget(budget.budgetEur),
-          })}
-        </Caption>
-      )}
+    <Row gap={SPACING.xs} justify="space-between" wrap style={styles.budgetStatus}>
+      <Caption isStrong>{t(`outlook.${getOutlook(budget, forecast)}`, { amount })}</Caption>
+      <Caption>{t('month.budgetShare', share)}</Caption>
     </Row>
+  );
+}
+
+function ForecastCaption({ forecast, today }) {
+  const { t } = useTranslation('dashboard');
+  const { formatDate, formatEuros } = useFormat();
+  return (
+    <Caption>
+      {t('forecast.total', {
+        amount: formatEuros(forecast.totalEur, 0),
+        low: formatEuros(forecast.lowEur, 0),
+        high: formatEuros(forecast.highEur, 0),
+        date: formatDate(getLastDate(getPeriod('month', today)), 'd MMM'),
+      })}
+    </Caption>
   );
 }
 
@@ -64,7 +60,7 @@ export function MonthToDate({ dashboard }) {
   const navigation = useNavigation();
   const heroColors = useHeroColors();
   const { formatEuros, formatKWh, formatPercent } = useFormat();
-  const { monthToDate, budget, forecast } = dashboard;
+  const { today, monthToDate, budget, forecast } = dashboard;
   const { bill, coverageRatio, estimateReasons } = monthToDate;
   const notes = [
     estimateReasons.length > 0 && t('month.estimate'),
@@ -72,6 +68,7 @@ export function MonthToDate({ dashboard }) {
     coverageRatio < MIN_NORMAL_COVERAGE_RATIO &&
       t('month.coverage', { percent: formatPercent(floorCoverageRatio(coverageRatio)) }),
   ].filter(Boolean);
+  const forecastCaption = forecast && <ForecastCaption forecast={forecast} today={today} />;
 
   return (
     <View style={styles.container}>
@@ -100,10 +97,11 @@ export function MonthToDate({ dashboard }) {
             trackColor={heroColors.overlay}
             height={12}
           />
-          <Outlook dashboard={dashboard} />
+          <BudgetStatus budget={budget} forecast={forecast} />
+          {forecastCaption}
         </Touchable>
       )}
-      {!budget && forecast && <Outlook dashboard={dashboard} />}
+      {!budget && forecastCaption}
     </View>
   );
 }
@@ -113,6 +111,6 @@ const styles = StyleSheet.create({
   cost: { marginRight: 10 },
   figures: { marginTop: -SPACING.sm, pointerEvents: 'none' },
   notes: { marginTop: -SPACING.xs },
-  budget: { gap: SPACING.sm, minHeight: TOUCH_TARGET },
-  outlook: { flex: 1 },
+  budget: { gap: 2, minHeight: TOUCH_TARGET },
+  budgetStatus: { marginTop: 6 },
 });
