@@ -1,8 +1,12 @@
 /** The release configuration without Firebase, under another application id, and with a browser build. */
+const path = require('node:path');
+
 const releaseConfig = require('../app.config');
 
-// Asset paths are relative to the project, which here is dev/.
-const config = JSON.parse(JSON.stringify(releaseConfig).replaceAll('"./assets/', '"../assets/'));
+// Prebuild resolves some relative paths from dev/ and others from the working directory, so they become absolute.
+const config = JSON.parse(JSON.stringify(releaseConfig), (_key, value) =>
+  typeof value === 'string' && value.startsWith('./assets/') ? path.resolve(__dirname, '..', value) : value,
+);
 
 module.exports = {
   ...config,

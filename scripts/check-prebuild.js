@@ -1,11 +1,14 @@
-/** Generates the iOS and Android projects in a temporary copy of the app, and checks the permissions they declare. */
+/**
+ * Generates the iOS and Android projects in a temporary copy of the app. Checks the release projects' permissions, and
+ * that the development projects need no Firebase.
+ */
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const path = require('node:path');
 
 const { ROOT_DIRECTORY, createTemporaryDirectory, runExpo } = require('./expoProject');
 
-const PROJECT_FILES = ['package.json', 'app.config.js', 'assets'];
+const PROJECT_FILES = ['package.json', 'app.config.js', 'assets', 'dev/package.json', 'dev/app.config.js'];
 // Libraries add POST_NOTIFICATIONS and the network-state permissions later, when Gradle merges their manifests.
 const EXPECTED_ANDROID_PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'INTERNET', 'VIBRATE'];
 const EXPECTED_IOS_PERMISSIONS = ['NSLocationWhenInUseUsageDescription'];
@@ -45,4 +48,9 @@ for (const fileName of [
   assert.deepEqual(listMatches(`ios/Voltine/${fileName}`, IOS_PERMISSION_PATTERN), EXPECTED_IOS_PERMISSIONS);
 }
 
-console.log('Generated the iOS and Android projects with the expected permissions');
+runExpo(['prebuild', 'dev', '--no-install'], { directory });
+for (const filePath of ['dev/android/app/build.gradle', 'dev/ios/Voltine/AppDelegate.swift']) {
+  assert.deepEqual(listMatches(filePath, /(firebase)/gi), []);
+}
+
+console.log('Generated the release and development projects for iOS and Android');

@@ -57,7 +57,8 @@ const useStyles = createStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
+  // The widths follow the labels, so that the longest fits on a 320-point screen.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
   indicator: {
     width: 54,
     height: 30,
@@ -67,7 +68,6 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
   },
   selectedIndicator: { backgroundColor: colors.brand },
-  // On a 320-point screen, the longest label is slightly wider than its tab.
-  label: { maxWidth: '120%', fontSize: 10.5, letterSpacing: -0.2 },
+  label: { fontSize: 10.5, letterSpacing: -0.2 },
   selectedLabel: { fontFamily: FONTS.semibold },
 }));

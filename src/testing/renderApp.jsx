@@ -1,6 +1,6 @@
 /** Renders the whole app against the mock API. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, render, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -14,6 +14,9 @@ import { createId } from '@/utils/createId';
 
 import { createFakeServices } from './fakeServices';
 import { SESSION } from './fixtures/account';
+
+// A reply can arrive between two steps of a test, where React expects updates to be wrapped.
+notifyManager.setNotifyFunction((notify) => act(() => notify()));
 
 // Each test is another account, so that a throttled cache write of the previous test is discarded.
 let userId;
