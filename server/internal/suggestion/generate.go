@@ -13,7 +13,6 @@ import (
 	"voltine/server/api"
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/database"
-	"voltine/server/internal/device"
 	"voltine/server/internal/event"
 	"voltine/server/internal/home"
 	"voltine/server/internal/job"
@@ -91,12 +90,6 @@ func (s *Service) generateInTransaction(ctx context.Context, queries *database.Q
 	return event.PublishHomeChange(ctx, queries, owner.ID, api.EventTypeSuggestions)
 }
 
-func (i planInput) supportsSchedule(candidate schedule.Schedule) bool {
-	return slices.ContainsFunc(i.controllableDevices, func(target device.Device) bool {
-		return target.ID == candidate.DeviceID && target.ValidateCommand(candidate.GetStartCommand()) == nil
-	})
-}
-
 // isSuppressed reports whether candidate repeats a rejected suggestion, whatever its times, or moves a warm-up
 // again while the history still holds the days from before the last move.
 func isSuppressed(candidate schedule.Schedule, stored []suggestion, now time.Time) bool {
@@ -158,18 +151,4 @@ func getNextDueDate(input planInput, stored []suggestion) calendar.Date {
 		}
 	}
 	return dueDate
-}
-
-// countRemainingDays returns the fewest complete days that a device still needs, or false if none needs any.
-func (i planInput) countRemainingDays() (int, bool) {
-	var dayCounts []int
-	for _, history := range i.Devices {
-		if dayCount := planner.MinDayCount - planner.CountCompleteDays(i.Home, history); dayCount > 0 {
-			dayCounts = append(dayCounts, dayCount)
-		}
-	}
-	if len(dayCounts) == 0 {
-		return 0, false
-	}
-	return slices.Min(dayCounts), true
 }

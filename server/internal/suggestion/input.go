@@ -3,6 +3,9 @@ package suggestion
 import (
 	"context"
 	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
 
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/database"
@@ -31,6 +34,37 @@ type planInput struct {
 	planner.Home
 	// controllableDevices also holds those that Home omits because their energy is unknown.
 	controllableDevices []device.Device
+}
+
+func (i planInput) getDevice(id uuid.UUID) device.Device {
+	return i.controllableDevices[slices.IndexFunc(i.controllableDevices, func(other device.Device) bool { return other.ID == id })]
+}
+
+func (i planInput) supportsSchedule(candidate schedule.Schedule) bool {
+	return i.getDevice(candidate.DeviceID).ValidateCommand(candidate.GetStartCommand()) == nil
+}
+
+// countRemainingDays returns the fewest complete days that a device still needs, or false if none needs any.
+// An offline device gathers no data, so it counts only while no device has enough.
+func (i planInput) countRemainingDays() (int, bool) {
+	var dayCounts, onlineDayCounts []int
+	for _, history := range i.Devices {
+		dayCount := planner.MinDayCount - planner.CountCompleteDays(i.Home, history)
+		if dayCount <= 0 {
+			continue
+		}
+		dayCounts = append(dayCounts, dayCount)
+		if i.getDevice(history.ID).Online {
+			onlineDayCounts = append(onlineDayCounts, dayCount)
+		}
+	}
+	if len(dayCounts) < len(i.Devices) {
+		dayCounts = onlineDayCounts
+	}
+	if len(dayCounts) == 0 {
+		return 0, false
+	}
+	return slices.Min(dayCounts), true
 }
 
 // loadCurrentInput returns the home with the history from which the planner learns today.

@@ -64,6 +64,17 @@ func TestEmptyReasonCountsDaysStillNeeded(t *testing.T) {
 	assert.Equal(t, new(4), actual.RemainingDayCount)
 }
 
+func TestOfflineDeviceDoesNotKeepHomeLearning(t *testing.T) {
+	f, open := newSuggestedFixture(t)
+	f.acceptSuggestion(open).RequireStatus(http.StatusOK)
+
+	f.user.Post("/devices", api.DeviceInput{
+		Type: "other", Name: "Unplugged", GatewayID: "unplugged", ConnectionID: &f.gateway.Connection.ID, RatedPowerW: new(500),
+	}).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, new(api.SuggestionEmptyReasonNothingToGain), f.listSuggestions().EmptyReason)
+}
+
 func TestBaseTariffWithdrawsSuggestionAndLeavesNothingToGain(t *testing.T) {
 	f, _ := newSuggestedFixture(t)
 

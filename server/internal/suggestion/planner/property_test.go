@@ -73,6 +73,23 @@ func TestEveryProposalIsValidSchedule(t *testing.T) {
 	assert.Positive(t, proposalCount)
 }
 
+func TestEveryWarmUpMoveStartsOffpeakAndKeepsSetpointAndEnd(t *testing.T) {
+	proposalCount := 0
+	rapid.Check(t, func(t *rapid.T) {
+		holdingWh := energy.MilliwattHours(rapid.IntRange(50, 1000).Draw(t, "holdingWh"))
+		profile := dailyProfile{6: 3000, 7: holdingWh, 8: holdingWh, 9: holdingWh, 10: holdingWh}
+		start := calendar.TimeOfDay(rapid.IntRange(6*60, 6*60+59).Draw(t, "start"))
+		radiator := newDevice(CategoryHeating, profile).withSchedule(schedule.ActionSetpoint, start.String(), "11:00")
+		for _, proposal := range Plan(newHome(nil, radiator), allowAll) {
+			proposalCount++
+			expected := radiator.Schedules[0]
+			expected.Start, expected.Source = min(proposal.Schedule.Start, 6*60-1), schedule.SourceAI
+			assert.Equal(t, expected, proposal.Schedule)
+		}
+	})
+	assert.Positive(t, proposalCount)
+}
+
 func TestBaseTariffWithoutSolarGetsNoProposal(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		home := newHome(dailyProfile{19: 1500}, drawScheduledDevice(t))
