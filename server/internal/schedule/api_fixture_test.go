@@ -83,7 +83,8 @@ func (f *fixture) advanceTo(timesOfDay ...string) {
 
 func (f *fixture) waitForScheduler() {
 	f.t.Helper()
-	const query = `SELECT count(*) FROM schedule_states JOIN active_homes ON id = home_id WHERE is_sending OR least(due_at, retry_at) <= $1`
+	const query = `SELECT count(*) FROM schedule_states JOIN active_homes ON id = home_id
+		WHERE is_sending OR least(due_at, retry_at) <= $1`
 	apitest.WaitUntil(f.t, func() bool {
 		var busyCount int
 		require.NoError(f.t, f.server.Scheduler.RunDue(f.t.Context()))

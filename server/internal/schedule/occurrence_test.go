@@ -12,6 +12,7 @@ import (
 
 func TestFindActiveOccurrence(t *testing.T) {
 	overnight := newWeeklySchedule("22:00", "02:00", sunday)
+	dated := newDatedSchedule("2027-01-11", "08:00", "09:00")
 	repeatedHour := newWeeklySchedule("02:15", "02:45", sunday)
 	tests := map[string]struct {
 		schedule Schedule
@@ -24,8 +25,8 @@ func TestFindActiveOccurrence(t *testing.T) {
 		"excludes the morning of the listed day":   {overnight, "2027-01-10T01:00:00+01:00", false},
 		"includes the first pass of 02:30":         {repeatedHour, "2027-10-31T02:30:00+02:00", true},
 		"excludes the second pass of 02:30":        {repeatedHour, "2027-10-31T02:30:00+01:00", false},
-		"includes the date of a dated schedule":    {newDatedSchedule("2027-01-11", "08:00", "09:00"), "2027-01-11T08:30:00+01:00", true},
-		"excludes the week after a dated schedule": {newDatedSchedule("2027-01-11", "08:00", "09:00"), "2027-01-18T08:30:00+01:00", false},
+		"includes the date of a dated schedule":    {dated, "2027-01-11T08:30:00+01:00", true},
+		"excludes the week after a dated schedule": {dated, "2027-01-18T08:30:00+01:00", false},
 	}
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {

@@ -31,7 +31,8 @@ func TestSchedulerRunsWithoutRequests(t *testing.T) {
 
 	f.server.SetTime(getMondayInstant("08:00"))
 
-	assert.Eventually(t, func() bool { return len(f.gateway.ListCommands(waterHeater.ID)) == 1 }, apitest.WaitTimeout, apitest.PollInterval)
+	hasCommand := func() bool { return len(f.gateway.ListCommands(waterHeater.ID)) == 1 }
+	assert.Eventually(t, hasCommand, apitest.WaitTimeout, apitest.PollInterval)
 }
 
 func TestReplicasSendEachTransitionOnce(t *testing.T) {

@@ -70,7 +70,9 @@ func (s *Service) ListSchedules(ctx context.Context, owner home.Ref, deviceID *u
 }
 
 // ListNextChanges returns the next change of each of the home's devices that has one, from the earliest.
-func ListNextChanges(ctx context.Context, queries *database.Queries, owner home.Ref, now time.Time) ([]api.ScheduleChange, error) {
+func ListNextChanges(
+	ctx context.Context, queries *database.Queries, owner home.Ref, now time.Time,
+) ([]api.ScheduleChange, error) {
 	schedules, err := List(ctx, queries, owner.ID)
 	return computeNextChanges(schedules, now, owner.Location), err
 }

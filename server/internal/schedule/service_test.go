@@ -73,7 +73,9 @@ func TestOnlyOneOfConcurrentOverlappingSavesSucceeds(t *testing.T) {
 	statuses := make([]int, 8)
 	var requests sync.WaitGroup
 	for index := range statuses {
-		requests.Go(func() { statuses[index] = f.user.Post("/schedules", f.newInput(fmt.Sprintf("0%d:00", index), "12:00")).Status })
+		requests.Go(func() {
+			statuses[index] = f.user.Post("/schedules", f.newInput(fmt.Sprintf("0%d:00", index), "12:00")).Status
+		})
 	}
 	requests.Wait()
 

@@ -25,7 +25,9 @@ var (
 
 // AcceptSuggestion validates an open suggestion against today's data and saves its schedule.
 // Accepting it again changes nothing. One that has become invalid is withdrawn and gives ErrOutdated.
-func (s *Service) AcceptSuggestion(ctx context.Context, owner home.Ref, id uuid.UUID, language locale.Locale) (api.Suggestion, error) {
+func (s *Service) AcceptSuggestion(
+	ctx context.Context, owner home.Ref, id uuid.UUID, language locale.Locale,
+) (api.Suggestion, error) {
 	result, err := s.updateSuggestion(ctx, owner, id, language, func(queries *database.Queries, stored *suggestion) error {
 		if stored.Status != statusOpen {
 			return nil
@@ -68,7 +70,9 @@ func (s *Service) applySuggestion(ctx context.Context, queries *database.Queries
 }
 
 // RejectSuggestion dismisses a suggestion. Nothing on the same subject is proposed for 8 weeks.
-func (s *Service) RejectSuggestion(ctx context.Context, owner home.Ref, id uuid.UUID, language locale.Locale) (api.Suggestion, error) {
+func (s *Service) RejectSuggestion(
+	ctx context.Context, owner home.Ref, id uuid.UUID, language locale.Locale,
+) (api.Suggestion, error) {
 	return s.updateSuggestion(ctx, owner, id, language, func(queries *database.Queries, stored *suggestion) error {
 		switch stored.Status {
 		case statusAccepted:

@@ -83,8 +83,10 @@ func (s *Service) generateInTransaction(ctx context.Context, queries *database.Q
 	if err := s.measureSavings(ctx, queries, owner, stored); err != nil {
 		return err
 	}
-	dueAt := getNextDueDate(input, stored).Start(owner.Location)
-	if err := queries.SetSuggestionsDueAt(ctx, database.SetSuggestionsDueAtParams{ID: owner.ID, SuggestionsDueAt: dueAt}); err != nil {
+	nextRun := database.SetSuggestionsDueAtParams{
+		ID: owner.ID, SuggestionsDueAt: getNextDueDate(input, stored).Start(owner.Location),
+	}
+	if err := queries.SetSuggestionsDueAt(ctx, nextRun); err != nil {
 		return err
 	}
 	return event.PublishHomeChange(ctx, queries, owner.ID, api.EventTypeSuggestions)
@@ -102,7 +104,8 @@ func isSuppressed(candidate schedule.Schedule, stored []suggestion, now time.Tim
 
 // replaceOpenSuggestions keeps the id of a suggestion that is proposed again, and withdraws the others.
 func replaceOpenSuggestions(
-	ctx context.Context, queries *database.Queries, homeID uuid.UUID, stored []suggestion, proposals []planner.Proposal, now time.Time,
+	ctx context.Context, queries *database.Queries, homeID uuid.UUID,
+	stored []suggestion, proposals []planner.Proposal, now time.Time,
 ) error {
 	outdated := slices.DeleteFunc(slices.Clone(stored), func(earlier suggestion) bool { return earlier.Status != statusOpen })
 	for _, proposal := range proposals {

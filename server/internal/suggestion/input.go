@@ -72,7 +72,9 @@ func (s *Service) loadCurrentInput(ctx context.Context, queries *database.Querie
 	return s.loadInput(ctx, queries, owner, planner.GetHistoryDates(owner.DateOf(s.clock.Now())))
 }
 
-func (s *Service) loadInput(ctx context.Context, queries *database.Queries, owner home.Ref, dates calendar.Range) (planInput, error) {
+func (s *Service) loadInput(
+	ctx context.Context, queries *database.Queries, owner home.Ref, dates calendar.Range,
+) (planInput, error) {
 	input := planInput{Home: planner.Home{Now: s.clock.Now(), Location: owner.Location}}
 	devices, err := device.List(ctx, queries, owner.ID)
 	for _, candidate := range devices {

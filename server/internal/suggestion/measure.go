@@ -28,7 +28,8 @@ func (s *Service) measureSavings(ctx context.Context, queries *database.Queries,
 		return nil
 	}
 	oldestDate := owner.DateOf(measurable[len(measurable)-1].StatusChangedAt)
-	input, err := s.loadInput(ctx, queries, owner, calendar.Range{From: planner.GetHistoryDates(oldestDate).From, To: owner.DateOf(now)})
+	dates := calendar.Range{From: planner.GetHistoryDates(oldestDate).From, To: owner.DateOf(now)}
+	input, err := s.loadInput(ctx, queries, owner, dates)
 	if err != nil {
 		return err
 	}

@@ -63,7 +63,8 @@ func (s *Service) ListSuggestions(ctx context.Context, owner home.Ref, language 
 	if err != nil {
 		return api.SuggestionList{}, err
 	}
-	list := api.SuggestionList{Items: slices.DeleteFunc(items, func(item api.Suggestion) bool { return item.Status == statusRejected })}
+	isRejected := func(item api.Suggestion) bool { return item.Status == statusRejected }
+	list := api.SuggestionList{Items: slices.DeleteFunc(items, isRejected)}
 	if list.Summary, err = GetSummary(ctx, s.store.Queries, owner.ID); err != nil || list.Summary.OpenCount > 0 {
 		return list, err
 	}

@@ -63,16 +63,19 @@ type meterHistory struct {
 	// netImport is the imported minus the exported energy.
 	netImport hourlyTable
 	// produced is the exported energy where production is not measured.
-	produced []energy.MilliwattHours
+	produced          []energy.MilliwattHours
+	isProductionKnown []bool
 }
 
 func newMeterHistory(home Home, dates calendar.Range) meterHistory {
 	meter := meterHistory{dates: dates, location: home.Location, netImport: newHourlyTable(dates)}
 	meter.produced = make([]energy.MilliwattHours, len(meter.netImport.values))
+	meter.isProductionKnown = make([]bool, len(meter.produced))
 	for _, hour := range home.Hours {
 		if hourIndex, found := meter.findHourIndex(hour.Start); found && hour.HasReadings() {
 			meter.netImport.addValue(hourIndex, hour.Usage.Total-hour.Exported.Energy)
 			meter.produced[hourIndex] = max(hour.Produced.Energy, hour.Exported.Energy)
+			meter.isProductionKnown[hourIndex] = hour.Produced.Energy >= hour.Exported.Energy
 		}
 	}
 	return meter
@@ -81,7 +84,8 @@ func newMeterHistory(home Home, dates calendar.Range) meterHistory {
 // scaleProduction changes the history as if the panels had produced factor times as much.
 func (m meterHistory) scaleProduction(factor float64) {
 	for hourIndex, produced := range m.produced {
-		m.netImport.values[hourIndex] -= energy.MilliwattHours((factor - 1) * float64(produced))
+		m.produced[hourIndex] = energy.MilliwattHours(factor * float64(produced))
+		m.netImport.values[hourIndex] -= m.produced[hourIndex] - produced
 	}
 }
 
@@ -91,7 +95,7 @@ func (m meterHistory) findHourIndex(start time.Time) (int, bool) {
 }
 
 // subtractDevice returns what the meter would have measured without the device. Negative values are
-// solar surplus. Without sun, a device that reports more than the meter is a measurement error.
+// solar surplus. A surplus above the production means that the device and the meter disagree, and is cut.
 func (m meterHistory) subtractDevice(load, discharge hourlyTable) series {
 	otherLoad := newHourlyTable(m.dates)
 	for hourIndex, netImport := range m.netImport.values {
@@ -99,8 +103,8 @@ func (m meterHistory) subtractDevice(load, discharge hourlyTable) series {
 			continue
 		}
 		value := netImport - load.values[hourIndex] + discharge.values[hourIndex]
-		if m.produced[hourIndex] == 0 {
-			value = max(value, 0)
+		if m.isProductionKnown[hourIndex] {
+			value = max(value, -m.produced[hourIndex])
 		}
 		otherLoad.addValue(hourIndex, value)
 	}

@@ -33,6 +33,16 @@ func TestPlanReportsSolarSurplusAsSavedEnergy(t *testing.T) {
 	assert.Equal(t, Reason{Code: ReasonSolar, Time: 12 * 60}, actual.Reason)
 }
 
+func TestPlanLimitsSolarSurplusToProduction(t *testing.T) {
+	home := newSolarHome(newEveningWaterHeater())
+	for index := range home.Hours {
+		home.Hours[index].Usage.Total = 0
+		home.Hours[index].Produced.Energy++
+	}
+
+	assert.Equal(t, money.MustParseEuros("18.25"), planSingleProposal(t, home).Saving)
+}
+
 func TestPlanGivesSolarSurplusToOneDeviceOnly(t *testing.T) {
 	assert.Len(t, Plan(newSolarHome(newEveningWaterHeater(), newEveningWaterHeater()), allowAll), 1)
 }
