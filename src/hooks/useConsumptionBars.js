@@ -55,6 +55,14 @@ export function useConsumptionBars({ items, totals, period }, unit) {
     return index > 0 && getItemTime(items[index - 1]) === time ? t('chart.repeatedHour', { time }) : time;
   }
 
+  /** Omits the year, which the period's name already gives. */
+  function formatShortName(item, index) {
+    const date = getItemDate(item);
+    if (granularity === 'month') return capitalize(formatDate(date, 'MMM'));
+    if (granularity === 'week') return t('chart.weekOf', { date: formatDate(date, 'd MMM') });
+    return formatName(item, index);
+  }
+
   function listValueTexts(item) {
     if (!hasReadings(item)) return [t('chart.noReading')];
     const band = granularity === 'hour' ? getSingleBand(item, totals.bill) : null;
@@ -63,13 +71,12 @@ export function useConsumptionBars({ items, totals, period }, unit) {
 
   return items.map((item, index) => {
     const name = formatName(item, index);
-    const shortName = granularity === 'month' ? capitalize(formatDate(getItemDate(item), 'MMM')) : name;
     const valueTexts = listValueTexts(item);
     return {
       key: `${kind}/${item.start}`,
       date: getItemDate(item),
       label: formatAxisLabel(item, index),
-      summary: [shortName, ...valueTexts].join(' · '),
+      summary: [formatShortName(item, index), ...valueTexts].join(' · '),
       accessibilityLabel: [name, ...valueTexts].join(', '),
       values: hasReadings(item) ? getSegmentValues(item, unit) : null,
       isFuture: !hasReadings(item) && (Boolean(item.isFuture) || item === currentItem),

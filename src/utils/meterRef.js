@@ -8,5 +8,5 @@ export const normalizeMeterRef = (text) => text.replace(/\s/g, '');
 /** Returns whether `text` is 14 digits, ignoring spaces. */
 export const isMeterRef = (text) => new RegExp(`^\\d{${DIGIT_COUNT}}$`).test(normalizeMeterRef(text));
 
-/** Groups the digits by four: "0123 4567 8901 23". */
-export const formatMeterRef = (text) => normalizeMeterRef(text).replace(/(.{4})(?=.)/g, '$1 ');
+/** Groups the digits by four, with no-break spaces: "0123 4567 8901 23". */
+export const formatMeterRef = (text) => normalizeMeterRef(text).replace(/(.{4})(?=.)/g, '$1\u00A0');

@@ -2,7 +2,7 @@
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { Row, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { FONTS, SPACING } from '@/constants/theme';
 import { createStyles, useTheme } from '@/context/ThemeContext';
 

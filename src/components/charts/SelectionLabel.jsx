@@ -37,6 +37,7 @@ export function SelectionLabel({ label, hint, positionRatio, onPress, accessibil
 const useStyles = createStyles((colors) => ({
   container: { flexShrink: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   pill: {
+    marginVertical: 6,
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderRadius: RADIUS.field,

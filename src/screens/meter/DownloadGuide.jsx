@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 
-import { Banner, Button, Card, Row, SegmentedControl, Text } from '@/components/ui';
+import { NumberedSteps } from '@/components/NumberedSteps';
+import { Banner, Button, Card, SegmentedControl, Text } from '@/components/ui';
 import { ENEDIS_ACCOUNT_URL } from '@/constants/externalUrls';
-import { RADIUS } from '@/constants/theme';
-import { createStyles } from '@/context/ThemeContext';
 
 const PORTALS = ['enedis', 'edf'];
 const STEPS = ['signIn', 'select', 'download'];
@@ -13,7 +12,6 @@ const STEPS = ['signIn', 'select', 'download'];
 /** Explains where to download a meter file from Enedis or EDF. */
 export function DownloadGuide() {
   const { t } = useTranslation('meter');
-  const styles = useStyles();
   const [portal, setPortal] = useState('enedis');
   const options = PORTALS.map((value) => ({ value, label: t(`guide.${value}.name`) }));
 
@@ -24,14 +22,7 @@ export function DownloadGuide() {
           {t('guide.title')}
         </Text>
         <SegmentedControl label={t('guide.title')} options={options} value={portal} onChange={setPortal} />
-        {STEPS.map((step, index) => (
-          <Row key={step} accessible align="flex-start">
-            <View style={styles.stepNumber}>
-              <Text variant="captionStrong">{index + 1}</Text>
-            </View>
-            <Text style={styles.stepText}>{t(`guide.${portal}.${step}`)}</Text>
-          </Row>
-        ))}
+        <NumberedSteps steps={STEPS.map((step) => t(`guide.${portal}.${step}`))} />
         {portal === 'enedis' && (
           <Button
             variant="outline"
@@ -46,15 +37,3 @@ export function DownloadGuide() {
     </>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  stepNumber: {
-    minWidth: 28,
-    minHeight: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.tintYellow,
-  },
-  stepText: { flex: 1, marginTop: 3 },
-}));

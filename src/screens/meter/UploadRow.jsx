@@ -35,7 +35,7 @@ function Summary({ summary }) {
 
   return (
     <>
-      <Text variant="heading">{energyTexts.filter(Boolean).join(' · ')}</Text>
+      <Text variant="strong">{energyTexts.filter(Boolean).join(' · ')}</Text>
       <Text variant="caption">{formatDateRange(summary)}</Text>
       <Text variant="caption" color="textSecondary">
         {countTexts.join(' · ')}
@@ -75,7 +75,7 @@ export function UploadRow({ upload, onRetry }) {
     <Row align="flex-start" style={styles.row}>
       <IconBadge {...STATUS_BADGES[upload.status]} />
       <View style={styles.texts}>
-        <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="label" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
           {upload.file.name}
         </Text>
         <Outcome upload={upload} onRetry={onRetry} />

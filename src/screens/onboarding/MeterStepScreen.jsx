@@ -4,6 +4,7 @@ import { Button, Screen } from '@/components/ui';
 import { useCompleteOnboarding } from '@/hooks/useAccount';
 import { useFeatures } from '@/hooks/useFeatures';
 import { useImportedRanges } from '@/hooks/useImports';
+import { useLiveReader } from '@/hooks/useLiveReader';
 import { useMeterLink } from '@/hooks/useMeterLink';
 import { ReadingSources } from '@/screens/meter/ReadingSources';
 
@@ -16,7 +17,8 @@ export function MeterStepScreen() {
   const variant = useFeatures().data?.meterLink === false ? 'withoutLink' : 'withLink';
   const isLinked = useMeterLink().data?.status === 'active';
   const hasImports = useImportedRanges().data?.items.length > 0;
-  const hasSource = isLinked || hasImports;
+  const hasLiveReader = Boolean(useLiveReader().data);
+  const hasSource = isLinked || hasImports || hasLiveReader;
 
   const footer = (
     <Button
