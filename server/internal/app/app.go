@@ -40,7 +40,6 @@ type Options struct {
 	AlertOptions
 	MeterOptions
 	DeviceOptions
-	ScheduleOptions
 }
 
 // App is one replica of the server.

@@ -6,9 +6,6 @@ import (
 	"voltine/server/internal/suggestion"
 )
 
-// ScheduleOptions holds the outside services of the feature.
-type ScheduleOptions struct{}
-
 // ScheduleServices holds the schedules, the scheduler and the suggestions.
 type ScheduleServices struct {
 	Schedules   *schedule.Service

@@ -108,6 +108,9 @@ func (s *Service) FindScheduleOverlap(
 	}
 	candidate := parseInput(uuid.Nil, SourceUser, input)
 	if editedID != nil {
+		if _, err := getSchedule(ctx, s.store.Queries, owner.ID, *editedID); err != nil {
+			return api.ScheduleOverlap{}, err
+		}
 		candidate.ID = *editedID
 	}
 	if other, found := findBlockingSchedule(candidate, current.schedules, current.now, current.location); found {

@@ -7,6 +7,7 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -123,6 +124,14 @@ func TestOverlapCheckIgnoresEditedSchedule(t *testing.T) {
 	response := f.user.Post("/schedules/overlap?scheduleId="+edited.ID.String(), f.newInput("09:00", "11:00"))
 
 	assert.Nil(t, apitest.Decode[api.ScheduleOverlap](response).Schedule)
+}
+
+func TestOverlapCheckRefusesUnknownEditedSchedule(t *testing.T) {
+	f := newFixture(t, waterHeater)
+
+	response := f.user.Post("/schedules/overlap?scheduleId="+uuid.NewString(), f.newInput("09:00", "11:00"))
+
+	assert.Equal(t, "schedule_not_found", response.RequireError(http.StatusNotFound).Code)
 }
 
 func TestDeviceHasAtMostFiftySchedules(t *testing.T) {
