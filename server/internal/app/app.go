@@ -62,7 +62,7 @@ type App struct {
 
 	options      Options
 	requestRedis *redis.Client
-	workerRedis  *redis.Client
+	redisOptions redis.Options
 	limiter      *ratelimit.Limiter
 	handlers     httpapi.Handlers
 	features     api.Features
@@ -88,7 +88,7 @@ func New(ctx context.Context, options Options) (*App, error) {
 		Events:       event.NewListener(store, options.Logger),
 		options:      options,
 		requestRedis: newRequestRedisClient(*redisOptions),
-		workerRedis:  redis.NewClient(redisOptions),
+		redisOptions: *redisOptions,
 	}
 	a.redisNamespace = "voltine:" + store.Pool.Config().ConnConfig.Database
 	a.limiter = ratelimit.NewLimiter(a.requestRedis, a.redisNamespace)
@@ -127,7 +127,7 @@ func (a *App) wireFeatures() {
 // Close releases the connections, after the workers have stopped.
 func (a *App) Close() error {
 	a.Store.Pool.Close()
-	return errors.Join(a.requestRedis.Close(), a.workerRedis.Close())
+	return a.requestRedis.Close()
 }
 
 // newRequestRedisClient returns a client that obeys context deadlines, so that a hung Redis cannot stall requests.

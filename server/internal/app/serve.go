@@ -46,7 +46,7 @@ func (a *App) RunWorkers(ctx context.Context) {
 }
 
 // RunJobs ticks and processes the background jobs until ctx ends.
-func (a *App) RunJobs(ctx context.Context) error { return a.Jobs.Serve(ctx, a.workerRedis) }
+func (a *App) RunJobs(ctx context.Context) error { return a.Jobs.Serve(ctx, a.redisOptions) }
 
 // ServeHandler serves HTTP on listener until ctx ends, then waits for the running requests.
 func ServeHandler(ctx context.Context, listener net.Listener, handler http.Handler) error {

@@ -15,7 +15,7 @@ type Job struct {
 	Name string
 	// CronSpec says when ListDue is called, in UTC.
 	CronSpec string
-	// Timeout bounds one call of Run.
+	// Timeout bounds one call of Run. It is at least 1 s.
 	Timeout time.Duration
 	// ListDue returns the ids that have work due now.
 	ListDue func(ctx context.Context) ([]uuid.UUID, error)

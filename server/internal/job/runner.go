@@ -20,13 +20,13 @@ import (
 const (
 	workersPerJob  = 4
 	maxRetryCount  = 2
-	uniqueLifetime = 2 * time.Minute
 	enqueueTimeout = 250 * time.Millisecond
 )
 
 // Runner holds the registered jobs and enqueues their tasks.
 type Runner struct {
 	client    *asynq.Client
+	inspector *asynq.Inspector
 	namespace string
 	logger    *slog.Logger
 	durations *prometheus.HistogramVec
@@ -37,6 +37,7 @@ type Runner struct {
 func NewRunner(client *redis.Client, namespace string, logger *slog.Logger, metrics prometheus.Registerer) *Runner {
 	return &Runner{
 		client:    asynq.NewClientFromRedisClient(client),
+		inspector: asynq.NewInspectorFromRedisClient(client),
 		namespace: namespace,
 		logger:    logger,
 		jobs:      map[string]Job{},
@@ -80,9 +81,10 @@ func (r *Runner) RunDue(ctx context.Context, name string) error {
 	return group.Wait()
 }
 
+// enqueueTask drops a duplicate of an unfinished task for at most job.Timeout, because its worker may have been killed.
 func (r *Runner) enqueueTask(ctx context.Context, job Job, id uuid.UUID) error {
 	_, err := r.client.EnqueueContext(ctx, asynq.NewTask(job.Name, id[:]),
-		asynq.Queue(r.getQueueName(job)), asynq.Unique(uniqueLifetime), asynq.MaxRetry(maxRetryCount))
+		asynq.Queue(r.getQueueName(job)), asynq.Unique(job.Timeout), asynq.MaxRetry(maxRetryCount))
 	if errors.Is(err, asynq.ErrDuplicateTask) {
 		return nil
 	}

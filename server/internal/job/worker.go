@@ -2,6 +2,7 @@ package job
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -12,11 +13,39 @@ import (
 	"golang.org/x/sync/errgroup"
 )
 
-const taskCheckInterval = 250 * time.Millisecond
+const (
+	taskCheckInterval = 250 * time.Millisecond
+	firstRetryDelay   = time.Second
+	// shutdownTimeout exceeds the 8 s that asynq gives running tasks. With a hung Redis, asynq takes far longer.
+	shutdownTimeout = 10 * time.Second
+	// MaxBacklogSize is the number of waiting tasks from which a tick adds none. Without it, the duplicates
+	// of tasks that wait for longer than their job's Timeout would fill Redis while a service hangs.
+	MaxBacklogSize = 1000
+)
 
-// Serve ticks and processes every job until ctx ends.
-// workerClient needs go-redis's default retries: without them, asynq spins while Redis is down.
-func (r *Runner) Serve(ctx context.Context, workerClient *redis.Client) error {
+// Serve ticks and processes every job until ctx ends, then waits at most shutdownTimeout for the workers.
+// redisOptions needs go-redis's default retries: without them, asynq spins while Redis is down.
+func (r *Runner) Serve(ctx context.Context, redisOptions redis.Options) error {
+	result := make(chan error, 1)
+	go func() { result <- r.serveJobs(ctx, redisOptions) }()
+	select {
+	case err := <-result:
+		return err
+	case <-ctx.Done():
+	}
+	select {
+	case err := <-result:
+		return err
+	case <-time.After(shutdownTimeout):
+		r.logger.Warn("job workers did not stop", "timeout", shutdownTimeout.String())
+		return nil
+	}
+}
+
+func (r *Runner) serveJobs(ctx context.Context, redisOptions redis.Options) error {
+	// asynq panics if its client is closed before its shutdown has ended.
+	workerClient := redis.NewClient(&redisOptions)
+	defer workerClient.Close()
 	group, ctx := errgroup.WithContext(ctx)
 	for _, job := range r.jobs {
 		group.Go(func() error { return r.serveJob(ctx, workerClient, job) })
@@ -37,9 +66,13 @@ func (r *Runner) serveJob(ctx context.Context, workerClient *redis.Client, job J
 	}
 
 	server := asynq.NewServerFromRedisClient(workerClient, asynq.Config{
-		Concurrency:       workersPerJob,
-		Queues:            map[string]int{r.getQueueName(job): 1},
-		TaskCheckInterval: taskCheckInterval,
+		Concurrency:              workersPerJob,
+		Queues:                   map[string]int{r.getQueueName(job): 1},
+		TaskCheckInterval:        taskCheckInterval,
+		DelayedTaskCheckInterval: firstRetryDelay,
+		RetryDelayFunc: func(retryCount int, _ error, _ *asynq.Task) time.Duration {
+			return firstRetryDelay << retryCount
+		},
 		// asynq's own log is unstructured. Ticks report a Redis outage, and ErrorHandler a failed task.
 		LogLevel: asynq.FatalLevel,
 		ErrorHandler: asynq.ErrorHandlerFunc(func(_ context.Context, _ *asynq.Task, err error) {
@@ -47,11 +80,7 @@ func (r *Runner) serveJob(ctx context.Context, workerClient *redis.Client, job J
 		}),
 	})
 	err := server.Start(asynq.HandlerFunc(func(ctx context.Context, task *asynq.Task) error {
-		id, err := uuid.FromBytes(task.Payload())
-		if err != nil {
-			return fmt.Errorf("decode task payload: %w: %w", err, asynq.SkipRetry)
-		}
-		return r.runTask(ctx, job, id)
+		return r.handleTask(ctx, job, task)
 	}))
 	if err != nil {
 		return fmt.Errorf("start workers of job %s: %w", job.Name, err)
@@ -66,11 +95,27 @@ func (r *Runner) serveJob(ctx context.Context, workerClient *redis.Client, job J
 	return nil
 }
 
+func (r *Runner) handleTask(ctx context.Context, job Job, task *asynq.Task) error {
+	id, err := uuid.FromBytes(task.Payload())
+	if err != nil {
+		return fmt.Errorf("decode task payload: %w: %w", err, asynq.RevokeTask)
+	}
+	err = r.runTask(ctx, job, id)
+	if retryCount, _ := asynq.GetRetryCount(ctx); err != nil && retryCount >= maxRetryCount {
+		// An archived task would keep its unique lock, and the next tick could not enqueue the work again.
+		return fmt.Errorf("%w: %w", err, asynq.RevokeTask)
+	}
+	return err
+}
+
 func (r *Runner) enqueueDue(ctx context.Context, job Job) error {
 	listContext, cancel := context.WithTimeout(ctx, job.Timeout)
 	defer cancel()
 	ids, err := job.ListDue(listContext)
-	if err != nil {
+	if err != nil || len(ids) == 0 {
+		return err
+	}
+	if isFull, err := r.isBacklogFull(job); err != nil || isFull {
 		return err
 	}
 	for _, id := range ids {
@@ -79,4 +124,12 @@ func (r *Runner) enqueueDue(ctx context.Context, job Job) error {
 		}
 	}
 	return nil
+}
+
+func (r *Runner) isBacklogFull(job Job) (bool, error) {
+	tasks, err := r.inspector.ListPendingTasks(r.getQueueName(job), asynq.PageSize(1), asynq.Page(MaxBacklogSize))
+	if errors.Is(err, asynq.ErrQueueNotFound) {
+		return false, nil
+	}
+	return len(tasks) > 0, err
 }
