@@ -18,6 +18,7 @@ CREATE TABLE sessions (
 );
 
 CREATE INDEX sessions_user_id_idx ON sessions (user_id);
+CREATE INDEX sessions_expires_at_idx ON sessions (expires_at);
 
 CREATE TABLE homes (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -6,7 +6,8 @@ CREATE TABLE budget_settings (
     next_evaluation_at timestamptz NOT NULL
 );
 
-CREATE INDEX budget_settings_next_evaluation_at_idx ON budget_settings (next_evaluation_at);
+CREATE INDEX budget_settings_next_evaluation_at_idx ON budget_settings (next_evaluation_at)
+WHERE budget_alert_on OR threshold_alert_on;
 
 -- A row applies from its month until the next row. A NULL amount means no budget.
 CREATE TABLE monthly_budgets (

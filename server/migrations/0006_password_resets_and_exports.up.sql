@@ -19,5 +19,6 @@ CREATE TABLE exports (
 );
 
 CREATE INDEX exports_user_id_idx ON exports (user_id);
+CREATE INDEX exports_expires_at_idx ON exports (expires_at);
 
 CREATE INDEX users_deleted_idx ON users (id) WHERE deletion_requested_at IS NOT NULL;

@@ -2,6 +2,8 @@ package database
 
 import (
 	"errors"
+	"io"
+	"net"
 
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
@@ -19,10 +21,12 @@ func IsInvalidText(err error) bool {
 	return hasCode(err, pgerrcode.CharacterNotInRepertoire) || hasCode(err, pgerrcode.UntranslatableCharacter)
 }
 
-// IsUnavailable reports whether PostgreSQL is unreachable or shutting down.
+// IsUnavailable reports whether PostgreSQL is unreachable, is shutting down or has dropped the connection.
 func IsUnavailable(err error) bool {
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	return isConnectError || hasCode(err, pgerrcode.AdminShutdown)
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isConnectError || isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) ||
+		hasCode(err, pgerrcode.AdminShutdown) || hasCode(err, pgerrcode.CrashShutdown)
 }
 
 func hasCode(err error, code string) bool {

@@ -11,12 +11,20 @@ import (
 	"golang.org/x/sync/errgroup"
 )
 
-const electionInterval = 500 * time.Millisecond
+const (
+	electionInterval = 500 * time.Millisecond
+	// leaderIdleTimeout frees the lock of a leader that hangs or whose host is gone, which TCP takes hours to notice.
+	// A working leader queries every pingInterval.
+	leaderIdleTimeout = "10s"
+)
 
 // RunAsLeader calls lead whenever this replica holds the advisory lock named lockName, until ctx ends.
 // lead's context ends when the lock is lost. Two leaders can overlap until the old one notices.
 func (s *Store) RunAsLeader(ctx context.Context, logger *slog.Logger, lockName string, lead func(context.Context)) {
 	s.KeepConnection(ctx, logger, func(connection *pgx.Conn) error {
+		if _, err := connection.Exec(ctx, "SELECT set_config('idle_session_timeout', $1, false)", leaderIdleTimeout); err != nil {
+			return fmt.Errorf("set idle_session_timeout: %w", err)
+		}
 		if err := waitForLock(ctx, New(connection), lockName); err != nil {
 			return err
 		}

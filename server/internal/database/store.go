@@ -2,6 +2,7 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strings"
@@ -19,10 +20,15 @@ const (
 	defaultConnectTimeout = 10 * time.Second
 	// minDefaultPoolSize leaves connections for requests while the workers of a job hold one each.
 	minDefaultPoolSize = 10
-	// defaultRandomPageCost is the usual value for an SSD. With PostgreSQL's 4, the queries of a one-day
-	// chart never settle on a cached plan, and planning takes longer than running them.
-	defaultRandomPageCost = "1.1"
 )
+
+var defaultRuntimeParameters = map[string]string{
+	// The usual value for an SSD. With PostgreSQL's 4, the queries of a one-day chart never
+	// settle on a cached plan, and planning takes longer than running them.
+	"random_page_cost": "1.1",
+	// It frees the row locks of a replica that hangs or whose host is gone.
+	"idle_in_transaction_session_timeout": "1min",
+}
 
 // Store runs queries on the pool and starts transactions.
 type Store struct {
@@ -53,8 +59,8 @@ func applyDefaults(config *pgxpool.Config) {
 	if !strings.Contains(config.ConnString(), "pool_max_conns") {
 		config.MaxConns = max(config.MaxConns, minDefaultPoolSize)
 	}
-	if parameters := config.ConnConfig.RuntimeParams; parameters["random_page_cost"] == "" {
-		parameters["random_page_cost"] = defaultRandomPageCost
+	for name, value := range defaultRuntimeParameters {
+		config.ConnConfig.RuntimeParams[name] = cmp.Or(config.ConnConfig.RuntimeParams[name], value)
 	}
 }
 
