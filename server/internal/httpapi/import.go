@@ -2,8 +2,11 @@ package httpapi
 
 import (
 	"context"
+	"errors"
+	"fmt"
 	"io"
 	"mime/multipart"
+	"os"
 
 	"voltine/server/api"
 	"voltine/server/internal/calendar"
@@ -20,10 +23,17 @@ type ImportHandler struct {
 func (h ImportHandler) ImportMeterFile(
 	ctx context.Context, request api.ImportMeterFileRequestObject,
 ) (api.ImportMeterFileResponseObject, error) {
-	content, err := readFilePart(request.Body)
+	// An upload waits for its turn on disk, so that concurrent uploads cannot exhaust the memory.
+	upload, err := createUnlinkedFile()
 	if err != nil {
 		return nil, err
 	}
+	defer upload.Close()
+	byteCount, err := copyFilePart(upload, request.Body)
+	if err != nil {
+		return nil, err
+	}
+	content := io.NewSectionReader(upload, 0, byteCount)
 	summary, err := h.Imports.ImportFile(ctx, getHome(ctx), content, dereference(request.Params.ConfirmMeter))
 	return api.ImportMeterFile201JSONResponse(summary), err
 }
@@ -45,20 +55,32 @@ func (h ImportHandler) DeleteImportedReadings(
 	return api.DeleteImportedReadings200JSONResponse{DayCount: dayCount}, err
 }
 
-// readFilePart returns the part named "file", cut one byte above the size limit so that the parser refuses it.
-func readFilePart(form *multipart.Reader) ([]byte, error) {
+// createUnlinkedFile returns a temporary file that disappears when it is closed or the process is killed.
+func createUnlinkedFile() (*os.File, error) {
+	file, err := os.CreateTemp("", "voltine-upload-")
+	if err != nil {
+		return nil, fmt.Errorf("create upload file: %w", err)
+	}
+	if err := os.Remove(file.Name()); err != nil {
+		return nil, errors.Join(fmt.Errorf("unlink upload file: %w", err), file.Close())
+	}
+	return file, nil
+}
+
+// copyFilePart copies the part named "file", cut one byte above the size limit so that the parser refuses it.
+func copyFilePart(destination *os.File, form *multipart.Reader) (int64, error) {
 	for {
 		part, err := form.NextPart()
 		if err != nil {
-			return nil, newMalformedRequestError(`the multipart body has no part named "file"`)
+			return 0, newMalformedRequestError(`the multipart body has no part named "file"`)
 		}
 		if part.FormName() != "file" {
 			continue
 		}
-		content, err := io.ReadAll(io.LimitReader(part, meterfile.MaxFileBytes+1))
-		if err != nil {
-			return nil, newMalformedRequestError(`the part named "file" is truncated`)
+		byteCount, err := io.Copy(destination, io.LimitReader(part, meterfile.MaxFileBytes+1))
+		if _, isWriteError := errors.AsType[*os.PathError](err); err != nil && !isWriteError {
+			return 0, newMalformedRequestError(`the part named "file" is truncated`)
 		}
-		return content, nil
+		return byteCount, err
 	}
 }

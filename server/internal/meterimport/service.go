@@ -4,6 +4,7 @@ package meterimport
 import (
 	"context"
 	"fmt"
+	"io"
 	"net/http"
 	"slices"
 	"time"
@@ -42,15 +43,20 @@ func NewService(store *database.Store, readings *reading.Service, clock clockwor
 	return &Service{store: store, readings: readings, clock: clock, concurrency: semaphore.NewWeighted(maxConcurrentImports)}
 }
 
-// ImportFile stores all of content or none of it. Without isMeterConfirmed, it refuses a file of another meter.
+// ImportFile stores all of upload or none of it. Without isMeterConfirmed, it refuses a file of another meter.
+// upload must not wait for a client, because other imports wait while it is read.
 func (s *Service) ImportFile(
-	ctx context.Context, ref home.Ref, content []byte, isMeterConfirmed bool,
+	ctx context.Context, ref home.Ref, upload io.Reader, isMeterConfirmed bool,
 ) (api.ImportSummary, error) {
 	if err := s.concurrency.Acquire(ctx, 1); err != nil {
 		return api.ImportSummary{}, fmt.Errorf("wait for other imports: %w", err)
 	}
 	defer s.concurrency.Release(1)
 
+	content, err := io.ReadAll(upload)
+	if err != nil {
+		return api.ImportSummary{}, fmt.Errorf("read upload: %w", err)
+	}
 	parseContext, cancel := context.WithTimeout(ctx, parseTimeout)
 	defer cancel()
 	file, err := meterfile.Parse(parseContext, content, ref.Location, s.clock.Now())

@@ -81,6 +81,14 @@ func TestBodyWithoutAFileIsMalformed(t *testing.T) {
 	assert.Equal(t, "malformed_request", response.RequireError(http.StatusBadRequest).Code)
 }
 
+func TestTruncatedUploadIsMalformed(t *testing.T) {
+	body := "--x\r\nContent-Disposition: form-data; name=file\r\n\r\n" + string(twoDayFile)
+
+	response := signUp(t).SendRequest(http.MethodPost, "/imports", "multipart/form-data; boundary=x", []byte(body))
+
+	assert.Equal(t, "malformed_request", response.RequireError(http.StatusBadRequest).Code)
+}
+
 func TestFileOfAnotherMeterThanTheImportedOneNeedsConfirmation(t *testing.T) {
 	user := signUp(t)
 	importFile(user, twoDayFile)
