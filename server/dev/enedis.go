@@ -26,7 +26,7 @@ if (window.opener) window.close(); else location.replace(app.href);
 )
 
 // setUpEnedis serves the simulator on the API's port, which a phone can already reach.
-func (e *environment) setUpEnedis() error {
+func (e *environment) setUpEnedis() {
 	simulator := enedissimulator.New(enedissimulator.Options{
 		Clock: e.clock, CallbackURL: "/meter-link/callback", FindMeterRef: e.findPendingMeterRef,
 	})
@@ -47,7 +47,6 @@ func (e *environment) setUpEnedis() error {
 		}
 	})
 	e.addEnedisControlRoutes(simulator)
-	return nil
 }
 
 // originRewriter moves the consent URL of a reply to the host that the app called.

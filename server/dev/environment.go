@@ -59,7 +59,8 @@ func newEnvironment(ctx context.Context, databaseURL string, apiPort int) (*envi
 	e.setUpReadings()
 	e.setUpSchedules()
 	e.setUpAnalysis()
-	err := errors.Join(e.setUpMessaging(), e.setUpEnedis(), e.setUpDevices())
+	e.setUpEnedis()
+	err := errors.Join(e.setUpMessaging(), e.setUpDevices())
 	if err != nil {
 		return nil, err
 	}

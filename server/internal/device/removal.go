@@ -74,7 +74,7 @@ func (s *Service) removeConnections(ctx context.Context, homeID uuid.UUID, conne
 	}
 	for _, id := range deletedIDs {
 		if err := s.revokeCredential(ctx, id); err != nil {
-			s.options.Logger.WarnContext(ctx, "revocation is left to its job", "connection_id", id, "error", err)
+			s.options.Logger.WarnContext(ctx, "revocation is left to its job", "connectionId", id, "error", err)
 			break
 		}
 	}
@@ -119,7 +119,7 @@ func (s *Service) callRemovalListeners(ctx context.Context, devices []Device) {
 		group.Go(func() {
 			for _, listener := range s.removalListeners {
 				if err := listener(ctx, device); err != nil {
-					s.options.Logger.WarnContext(ctx, "prepare device removal", "device_id", device.ID, "error", err)
+					s.options.Logger.WarnContext(ctx, "prepare device removal", "deviceId", device.ID, "error", err)
 				}
 			}
 		})

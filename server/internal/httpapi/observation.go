@@ -29,7 +29,7 @@ func observeRequests(logger *slog.Logger, metrics prometheus.Registerer) gin.Han
 		route, status, duration := getRoute(c), c.Writer.Status(), time.Since(start)
 		durations.WithLabelValues(route, strconv.Itoa(status)).Observe(duration.Seconds())
 		level, cause := slog.LevelInfo, slog.Attr{}
-		if status >= http.StatusInternalServerError {
+		if isServerFailure(status) {
 			level, cause = slog.LevelError, slog.Any("errors", c.Errors.Errors())
 		}
 		logger.LogAttrs(c, level, "request",
@@ -39,6 +39,11 @@ func observeRequests(logger *slog.Logger, metrics prometheus.Registerer) gin.Han
 			slog.Int64("durationMicroseconds", duration.Microseconds()),
 			cause)
 	}
+}
+
+// isServerFailure excludes a feature that is turned off (501) and a device that does not answer (504).
+func isServerFailure(status int) bool {
+	return status >= http.StatusInternalServerError && status != http.StatusNotImplemented && status != http.StatusGatewayTimeout
 }
 
 // getRoute returns the method and path pattern, such as "GET /devices/:id".

@@ -40,11 +40,7 @@ type Handlers struct {
 	ScheduleHandler
 	SuggestionHandler
 	StatusHandler
-	pendingOperations
 }
-
-// pendingOperations is scaffolding for the operations that have no handler yet.
-type pendingOperations struct{ api.StrictServerInterface }
 
 // RouterOptions holds what the middleware needs.
 type RouterOptions struct {
