@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"io"
+	"maps"
 	"net/http"
 	"testing"
 
@@ -22,6 +23,10 @@ type Client struct {
 	T       testing.TB
 	BaseURL string
 	Token   string
+	// Header is added to every request.
+	Header http.Header
+	// AllowsConnectionFailure makes a request without a reply give status 0 instead of failing the test.
+	AllowsConnectionFailure bool
 }
 
 // Response is a complete HTTP reply. Status is 0 if the request failed.
@@ -75,12 +80,14 @@ func (c *Client) SendRequest(method, path, contentType string, content []byte) R
 	if !assert.NoError(c.T, err) {
 		return Response{t: c.T}
 	}
+	maps.Copy(request.Header, c.Header)
 	request.Header.Set("Content-Type", contentType)
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
 	reply, err := httpClient.Do(request)
-	if !assert.NoError(c.T, err) {
+	if err != nil {
+		assert.True(c.T, c.AllowsConnectionFailure, "send request: %v", err)
 		return Response{t: c.T}
 	}
 	defer reply.Body.Close()

@@ -1,15 +1,19 @@
 package apitest
 
 import (
+	"fmt"
+	"math/rand/v2"
 	"net/http"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"voltine/server/api"
 	"voltine/server/dev/devicesimulator"
+	"voltine/server/dev/enedissimulator"
 	"voltine/server/internal/app"
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/device"
@@ -22,12 +26,14 @@ import (
 // FullAccountMeterRef is the meter of a FullAccount.
 const FullAccountMeterRef = "12345678901234"
 
-// FullAccount is the only account of its server, and has used every feature.
+// FullAccount has used every feature.
 type FullAccount struct {
 	*User
 	Server          *Server
 	Gateway         *Gateway
 	ExportDirectory string
+	Enedis          *enedissimulator.Simulator
+	memoryBroker    *devicesimulator.MemoryBroker
 }
 
 // UseExportDirectory makes a server store exports in directory.
@@ -36,38 +42,52 @@ func UseExportDirectory(directory string) Option {
 }
 
 // NewFullAccount starts a server with every optional service, and gives one account a row in every table.
-func NewFullAccount(t testing.TB) FullAccount {
+func NewFullAccount(t testing.TB, changes ...Option) FullAccount {
 	t.Helper()
 	_, useRelay := StartPushRelay(t, WaitTimeout)
 	_, useMailbox := StartMailbox(t)
 	memoryBroker, directory := devicesimulator.NewMemoryBroker(), t.TempDir()
-	server, enedis := NewServerWithEnedis(t, useRelay, useMailbox, UseMemoryBroker(memoryBroker), UseExportDirectory(directory))
+	changes = append(changes, useRelay, useMailbox, UseMemoryBroker(memoryBroker), UseExportDirectory(directory))
+	server, enedis := NewServerWithEnedis(t, changes...)
 
-	user := server.SignUpWithTariff(NewOffpeakTariffInput())
-	user.SaveComparisonTariff(NewBaseTariffInput())
-	user.SavePushToken("full-account-push-token")
-	user.SaveBudget("50")
-	user.LinkMeter(enedis, FullAccountMeterRef)
-	november := calendar.MustParseMonth("2026-11").Range()
-	meterFile := meterfiletest.BuildLegacyCSV(FullAccountMeterRef, november, func(time.Time) int { return 1000 })
-	user.PostFile("/imports", meterFile).RequireStatus(http.StatusCreated)
-	server.SaveReadings(user, NewConstantBatch("2026-12-01", "2027-01-17", "3"))
-	user.FindAssessment("2026-12")
-
-	account := FullAccount{User: user, Server: server, ExportDirectory: directory}
-	account.addDevices(memoryBroker)
+	account := FullAccount{Server: server, ExportDirectory: directory, Enedis: enedis, memoryBroker: memoryBroker}
+	account.createUser(FullAccountMeterRef, "full-account-push-token")
 	account.addPeerTotal()
-	user.Post("/auth/password-reset", api.PasswordResetInput{Email: user.Email}).RequireStatus(http.StatusNoContent)
-	user.Post("/exports", nil).RequireStatus(http.StatusCreated)
 	return account
 }
 
+// CreateOtherAccount returns a further account on the same server.
+func (a *FullAccount) CreateOtherAccount() FullAccount {
+	a.T.Helper()
+	other := *a
+	other.createUser(fmt.Sprintf("%014d", rand.Int64N(1e14)), uuid.NewString())
+	return other
+}
+
+func (a *FullAccount) createUser(meterRef, pushToken string) {
+	user := a.Server.SignUpWithTariff(NewOffpeakTariffInput())
+	user.SaveComparisonTariff(NewBaseTariffInput())
+	user.SavePushToken(pushToken)
+	user.SaveBudget("50")
+	user.LinkMeter(a.Enedis, meterRef)
+	november := calendar.MustParseMonth("2026-11").Range()
+	meterFile := meterfiletest.BuildLegacyCSV(meterRef, november, func(time.Time) int { return 1000 })
+	user.PostFile("/imports", meterFile).RequireStatus(http.StatusCreated)
+	a.Server.SaveReadings(user, NewConstantBatch("2026-12-01", "2027-01-17", "3"))
+	user.FindAssessment("2026-12")
+
+	a.User = user
+	a.addDevices()
+	user.Post("/auth/password-reset", api.PasswordResetInput{Email: user.Email}).RequireStatus(http.StatusNoContent)
+	user.Post("/exports", nil).RequireStatus(http.StatusCreated)
+}
+
 // addDevices adds a live reader, a scheduled relay, and a water heater whose peak-hour use earns a suggestion.
-func (a *FullAccount) addDevices(memoryBroker *devicesimulator.MemoryBroker) {
+func (a *FullAccount) addDevices() {
 	a.T.Helper()
 	heater, relay := devicesimulator.NewWaterHeater("heater", "Tank"), devicesimulator.NewRelay("relay", "Lamp")
 	reader := devicesimulator.NewMeterReader("reader", "Linky")
-	a.Gateway = a.ConnectGateway(memoryBroker, gateway.ProtocolGeneric, heater, relay, reader)
+	a.Gateway = a.ConnectGateway(a.memoryBroker, gateway.ProtocolGeneric, heater, relay, reader)
 	Decode[api.LiveReader](a.Put("/live-reader", api.LiveReaderInput{ConnectionID: a.Gateway.Connection.ID, GatewayID: reader.ID}))
 	Decode[api.Schedule](a.Post("/schedules", api.ScheduleInput{
 		DeviceID: a.Gateway.AddDevice(relay).ID, Days: []int{1}, Start: "07:00", End: "08:00", Action: api.ScheduleActionOn,

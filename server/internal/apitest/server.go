@@ -5,6 +5,8 @@ import (
 	"context"
 	"log/slog"
 	"net/http/httptest"
+	"net/url"
+	"strconv"
 	"sync"
 	"testing"
 	"time"
@@ -24,6 +26,8 @@ const (
 	WaitTimeout = 30 * time.Second
 	// PollInterval is the delay between two checks of a condition.
 	PollInterval = 5 * time.Millisecond
+	// PoolSize keeps the packages that run in parallel under PostgreSQL's default of 100 connections.
+	PoolSize = 4
 )
 
 // StartTime is the initial time of a server's clock, a Sunday evening.
@@ -55,12 +59,27 @@ func CreateDatabase(t testing.TB) string {
 	return databaseURL
 }
 
+// SetPoolSize returns databaseURL with pool_max_conns set to poolSize.
+func SetPoolSize(t testing.TB, databaseURL string, poolSize int) string {
+	t.Helper()
+	parsed, err := url.Parse(databaseURL)
+	require.NoError(t, err)
+	query := parsed.Query()
+	query.Set("pool_max_conns", strconv.Itoa(poolSize))
+	parsed.RawQuery = query.Encode()
+	return parsed.String()
+}
+
 // NewServer starts a server on a new database, without optional services.
 func NewServer(t testing.TB, changes ...Option) *Server {
 	t.Helper()
 	clock := clockwork.NewFakeClockAt(StartTime)
+	databaseURL := CreateDatabase(t)
+	if _, isBenchmark := t.(*testing.B); !isBenchmark {
+		databaseURL = SetPoolSize(t, databaseURL, PoolSize)
+	}
 	return startServer(t, clock, changes, app.Options{
-		DatabaseURL:        CreateDatabase(t),
+		DatabaseURL:        databaseURL,
 		RedisURL:           localservice.GetRedisURL(),
 		JWTSecret:          "test-only-secret-of-at-least-32-bytes",
 		PasswordHashCost:   bcrypt.MinCost,

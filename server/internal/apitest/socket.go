@@ -18,11 +18,15 @@ type Socket struct {
 	t testing.TB
 }
 
+// GetSocketURL returns the WebSocket URL of GET /events.
+func (c *Client) GetSocketURL() string {
+	return "ws" + strings.TrimPrefix(c.BaseURL, "http") + "/events"
+}
+
 // DialSocket connects without sending a token.
 func (c *Client) DialSocket() *Socket {
 	c.T.Helper()
-	url := "ws" + strings.TrimPrefix(c.BaseURL, "http") + "/events"
-	connection, _, err := websocket.DefaultDialer.DialContext(c.T.Context(), url, nil)
+	connection, _, err := websocket.DefaultDialer.DialContext(c.T.Context(), c.GetSocketURL(), nil)
 	require.NoError(c.T, err)
 	c.T.Cleanup(func() { assert.NoError(c.T, connection.Close()) })
 	return &Socket{Conn: connection, t: c.T}
@@ -53,4 +57,15 @@ func (s *Socket) ReadCloseCode() int {
 	var closeError *websocket.CloseError
 	require.ErrorAs(s.t, err, &closeError)
 	return closeError.Code
+}
+
+// WaitForCloseCode discards events until the server closes the socket.
+func (s *Socket) WaitForCloseCode() int {
+	s.t.Helper()
+	err := s.SetReadDeadline(time.Now().Add(WaitTimeout))
+	for err == nil {
+		_, _, err = s.ReadMessage()
+	}
+	// Every further read returns the same error.
+	return s.ReadCloseCode()
 }

@@ -3,25 +3,24 @@ package brokertest
 
 import (
 	"fmt"
-	"net"
 	"net/url"
 	"os"
 	"os/exec"
 	"os/user"
 	"path/filepath"
 	"strings"
-	"syscall"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"voltine/server/internal/gateway/broker"
+	"voltine/server/internal/processtest"
 )
 
-const (
-	startTimeout      = 30 * time.Second
-	startAttemptCount = 5
+// An unprivileged user's PATH often lacks the sbin directories.
+var (
+	executableDirectories = []string{"/usr/sbin", "/usr/local/sbin", "/opt/homebrew/sbin"}
+	pluginDirectories     = []string{"/usr/lib/*-linux-*", "/usr/lib", "/usr/lib64", "/usr/local/lib", "/opt/homebrew/lib"}
 )
 
 // The settings that matter are those of deploy/mosquitto/mosquitto.conf. "user" stops a broker that
@@ -41,6 +40,7 @@ listener %s 127.0.0.1
 
 // Mosquitto is a broker process that ends with its test.
 type Mosquitto struct {
+	*processtest.Process
 	// Settings holds the internal listener and the administrator account.
 	Settings broker.Settings
 	// PublicURL is the listener for devices.
@@ -48,59 +48,31 @@ type Mosquitto struct {
 
 	t         testing.TB
 	directory string
-	process   *exec.Cmd
 }
 
 // Start runs a broker on free loopback ports. MOSQUITTO_PATH, MOSQUITTO_CTRL_PATH and
 // MOSQUITTO_PLUGIN_PATH override where its files are looked up.
+// A restart keeps the credentials and loses the retained messages.
 func Start(t testing.TB) *Mosquitto {
 	t.Helper()
 	m := &Mosquitto{t: t, directory: t.TempDir(), Settings: broker.Settings{Username: "administrator", Password: "test-password"}}
-	output, err := exec.CommandContext(t.Context(), findExecutable(t, "mosquitto_ctrl", "MOSQUITTO_CTRL_PATH"),
-		"dynsec", "init", m.getPath("security.json"), m.Settings.Username, m.Settings.Password).CombinedOutput()
-	require.NoError(t, err, "mosquitto_ctrl: %s", output)
+	brokerPath := processtest.FindExecutable(t, "mosquitto", "MOSQUITTO_PATH", executableDirectories)
+	controlPath := processtest.FindExecutable(t, "mosquitto_ctrl", "MOSQUITTO_CTRL_PATH", executableDirectories)
+	pluginPath := processtest.FindFile(t, "mosquitto_dynamic_security.so", "MOSQUITTO_PLUGIN_PATH", pluginDirectories)
+	statePath := m.getPath("security.json")
+	processtest.RunCommand(t, exec.Command(controlPath, "dynsec", "init", statePath, m.Settings.Username, m.Settings.Password))
 	account, err := user.Current()
 	require.NoError(t, err)
-	t.Cleanup(m.Stop)
 
-	// Another process can take a port between its selection and the broker's start.
-	for range startAttemptCount {
-		m.PublicURL, m.Settings.URL = findFreeURL(t), findFreeURL(t)
+	m.Process = processtest.Start(t, " running\n", func() *exec.Cmd {
+		m.PublicURL, m.Settings.URL = processtest.FindFreeURL(t, "mqtt"), processtest.FindFreeURL(t, "mqtt")
 		configuration := fmt.Sprintf(configurationFormat,
-			account.Username, findPlugin(t), m.getPath("security.json"), m.PublicURL.Port(), m.Settings.URL.Port())
+			account.Username, pluginPath, statePath, m.PublicURL.Port(), m.Settings.URL.Port())
 		require.NoError(t, os.WriteFile(m.getPath("mosquitto.conf"), []byte(configuration), 0o600))
-		if err = m.startProcess(); err == nil {
-			break
-		}
-	}
-	require.NoError(t, err)
+		return exec.Command(brokerPath, "-c", m.getPath("mosquitto.conf"))
+	})
 	return m
 }
-
-// Stop kills the broker if it runs.
-func (m *Mosquitto) Stop() {
-	if m.process != nil {
-		_ = m.process.Process.Kill() // The process may have exited.
-		_ = m.process.Wait()         // A killed process always gives an error.
-		m.process = nil
-	}
-}
-
-// Restart starts a new process on the same ports. Credentials are kept, retained messages are not.
-func (m *Mosquitto) Restart() {
-	m.Stop()
-	require.NoError(m.t, m.startProcess())
-}
-
-// Pause suspends the broker. Its sockets stay open.
-func (m *Mosquitto) Pause() {
-	require.NoError(m.t, m.process.Process.Signal(syscall.SIGSTOP))
-	_, err := syscall.Wait4(m.process.Process.Pid, nil, syscall.WUNTRACED, nil)
-	require.NoError(m.t, err)
-}
-
-// Resume continues a paused broker.
-func (m *Mosquitto) Resume() { require.NoError(m.t, m.process.Process.Signal(syscall.SIGCONT)) }
 
 // HasUser reports whether the broker's saved state has a client or a role named username.
 func (m *Mosquitto) HasUser(username string) bool {
@@ -110,31 +82,3 @@ func (m *Mosquitto) HasUser(username string) bool {
 }
 
 func (m *Mosquitto) getPath(fileName string) string { return filepath.Join(m.directory, fileName) }
-
-func (m *Mosquitto) startProcess() error {
-	logFile, err := os.Create(m.getPath("mosquitto.log"))
-	require.NoError(m.t, err)
-	m.process = exec.Command(findExecutable(m.t, "mosquitto", "MOSQUITTO_PATH"), "-c", m.getPath("mosquitto.conf"))
-	m.process.Stderr = logFile
-	require.NoError(m.t, m.process.Start())
-	require.NoError(m.t, logFile.Close())
-
-	var output string
-	require.Eventually(m.t, func() bool {
-		content, err := os.ReadFile(logFile.Name())
-		output = string(content)
-		return err == nil && (strings.Contains(output, " running\n") || strings.Contains(output, "Error: "))
-	}, startTimeout, 5*time.Millisecond, "mosquitto did not start")
-	if !strings.Contains(output, " running\n") {
-		m.Stop()
-		return fmt.Errorf("start mosquitto: %s", output)
-	}
-	return nil
-}
-
-func findFreeURL(t testing.TB) *url.URL {
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	require.NoError(t, listener.Close())
-	return &url.URL{Scheme: "mqtt", Host: listener.Addr().String()}
-}
