@@ -20,10 +20,12 @@ async function fillNewSchedule(page, start, end) {
 
 test('acceptance 8: Monday 01:00–03:00 is blocked by Monday 22:00–02:00', async ({ page, demoAccount }) => {
   await openWaterHeater(page, demoAccount, MONDAY_NIGHT);
-
-  await fillNewSchedule(page, '01:00', '03:00');
+  await fillNewSchedule(page, '02:00', '03:00');
   for (const name of ['Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'])
     await page.getByRole('checkbox', { name }).click();
+  await expect(page.getByRole('button', { name: 'Save schedule' })).toBeEnabled();
+
+  await page.getByLabel('Start', { exact: true }).fill('01:00');
 
   await expect(page.getByText('Overlaps Monday 22:00–02:00.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Save schedule' })).toBeDisabled();

@@ -1,5 +1,5 @@
 /** Reads and writes schedules. A write is an axios request object, so that it can be repeated with a final state. */
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
 
@@ -42,12 +42,15 @@ export function useScheduleRequest({ onFinalStateRequired, ...options }) {
 /** Returns the schedule that `draft` would overlap. A failed check gives undefined, because saving checks again. */
 export function useOverlappingSchedule(draft) {
   const { data } = buildSaveRequest(draft);
+  const isComplete = draft.start !== draft.end && (Boolean(draft.date) || draft.days.length > 0);
   const query = useQuery({
     queryKey: ['schedule-overlap', draft.id, data],
     queryFn: () => api.post('/schedules/overlap', data, { params: { scheduleId: draft.id } }),
-    enabled: draft.start !== draft.end && (Boolean(draft.date) || draft.days.length > 0),
+    enabled: isComplete,
+    // Keeps the message while an edit is checked, so that the sheet's height does not change on every tap.
+    placeholderData: keepPreviousData,
     staleTime: 0,
     gcTime: 0,
   });
-  return query.data?.schedule;
+  return isComplete ? query.data?.schedule : undefined;
 }

@@ -1,6 +1,6 @@
 /** A connection's credential, and where to enter it. */
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { Platform, Share, StyleSheet, View } from 'react-native';
 
 import { NumberedSteps } from '@/components/NumberedSteps';
 import { Button, Card, IconButton, ListCard, Row, Text } from '@/components/ui';
@@ -19,7 +19,7 @@ function SettingRow({ label, value, onShare }) {
           {label}
         </Text>
         {value ? (
-          <Text selectable variant="strong">
+          <Text selectable style={styles.value}>
             {value}
           </Text>
         ) : (
@@ -94,5 +94,7 @@ export function ConnectionSetup({ connection }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
   texts: { flex: 1 },
+  // A monospaced font tells l from I and O from 0, for a value that is typed by hand.
+  value: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
   shareAll: { marginTop: SPACING.xs },
 });

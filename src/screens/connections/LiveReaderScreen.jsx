@@ -68,11 +68,13 @@ export function LiveReaderScreen({ navigation }) {
 
   return (
     <DevicesFeatureGuard header={header}>
-      <Screen header={header} footer={footer} onRefresh={refreshReader}>
-        <QueryView query={query}>
-          {(reader) => (reader ? <ReaderStatus reader={reader} /> : <LiveReaderSetup />)}
-        </QueryView>
-      </Screen>
+      {query.data === null ? (
+        <LiveReaderSetup header={header} onRefresh={refreshReader} />
+      ) : (
+        <Screen header={header} footer={footer} onRefresh={refreshReader}>
+          <QueryView query={query}>{(reader) => <ReaderStatus reader={reader} />}</QueryView>
+        </Screen>
+      )}
     </DevicesFeatureGuard>
   );
 }

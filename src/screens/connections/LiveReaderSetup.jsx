@@ -2,81 +2,82 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { NumberedSteps } from '@/components/NumberedSteps';
-import { Banner, Button, Card, EmptyView, OptionList, QueryView, Text } from '@/components/ui';
+import { PendingScreen } from '@/components/PendingScreen';
+import { Banner, Button, Card, EmptyView, OptionList, Screen, Text } from '@/components/ui';
 import { PROTOCOLS } from '@/constants/protocols';
 import { useConnections } from '@/hooks/useConnections';
 import { useAnnouncedDevices } from '@/hooks/useDevices';
 import { useSelectLiveReader } from '@/hooks/useLiveReader';
+import { buildAnnouncedOptions } from '@/utils/announcedOptions';
 
-function ReaderPicker({ readers, connections }) {
+function SetupFrame({ children, ...screenProps }) {
+  const { t } = useTranslation('connections');
+  return (
+    <Screen {...screenProps}>
+      <View>
+        <EmptyView title={t('reader.introTitle')} message={t('reader.introMessage')} />
+        <Card>{children}</Card>
+      </View>
+    </Screen>
+  );
+}
+
+function ReaderPicker({ readers, connections, ...screenProps }) {
   const { t } = useTranslation('connections');
   const selection = useSelectLiveReader({ successMessage: t('reader.started') });
   const [pickedIndex, setPickedIndex] = useState(0);
   const selectedIndex = Math.min(pickedIndex, readers.length - 1);
   const title = t('reader.found', { count: readers.length });
-  const options = readers.map((reader, index) => ({
-    value: index,
-    icon: 'pulse',
-    label: reader.name || reader.gatewayId,
-    description: connections.find(({ id }) => id === reader.connectionId)?.name,
-  }));
+  const selectReader = () => selection.mutate(readers[selectedIndex]);
 
   return (
-    <Card>
+    <SetupFrame
+      footer={<Button label={t('reader.use')} onPress={selectReader} isLoading={selection.isPending} />}
+      {...screenProps}
+    >
       <Text role="heading" variant="heading">
         {title}
       </Text>
-      <OptionList label={title} options={options} value={selectedIndex} onChange={setPickedIndex} />
-      <Button
-        label={t('reader.use')}
-        onPress={() => selection.mutate(readers[selectedIndex])}
-        isLoading={selection.isPending}
+      <OptionList
+        label={title}
+        options={buildAnnouncedOptions(readers, connections)}
+        value={selectedIndex}
+        onChange={setPickedIndex}
       />
-    </Card>
+    </SetupFrame>
   );
 }
 
-function ReaderGuide({ isWaiting }) {
+function ReaderGuide({ connections, ...screenProps }) {
   const { t } = useTranslation('connections');
   const navigation = useNavigation();
+  const isWaiting = connections.some(({ protocol }) => PROTOCOLS[protocol].hasMeterReader);
+  const footer = (
+    <Button
+      variant={isWaiting ? 'outline' : 'primary'}
+      label={t(isWaiting ? 'create.title' : 'empty.action')}
+      onPress={() => navigation.navigate('NewConnection', { isForMeterReader: true })}
+    />
+  );
+
   return (
-    <Card>
+    <SetupFrame footer={footer} {...screenProps}>
       <NumberedSteps steps={['plug', 'connect', 'pick'].map((step) => t(`reader.steps.${step}`))} />
       {isWaiting && <Banner icon="hourglass-outline" message={t('reader.waiting')} />}
-      <Button
-        variant={isWaiting ? 'outline' : 'primary'}
-        label={t(isWaiting ? 'create.title' : 'empty.action')}
-        onPress={() => navigation.navigate('NewConnection', { isForMeterReader: true })}
-      />
-    </Card>
+    </SetupFrame>
   );
 }
 
-/** Offers the announced readers, or explains how to connect one. */
-export function LiveReaderSetup() {
-  const { t } = useTranslation('connections');
+/** Offers the announced readers, or explains how to connect one. The props are those of `Screen`. */
+export function LiveReaderSetup(screenProps) {
   const announcedQuery = useAnnouncedDevices();
   const connections = useConnections().data ?? [];
+  if (!announcedQuery.data) return <PendingScreen header={screenProps.header} queries={[announcedQuery]} />;
 
-  function renderSetup(announcedDevices) {
-    const readers = announcedDevices.filter((device) => device.isMeterReader);
-    return (
-      <>
-        <EmptyView title={t('reader.introTitle')} message={t('reader.introMessage')} />
-        {readers.length > 0 ? (
-          <ReaderPicker readers={readers} connections={connections} />
-        ) : (
-          <ReaderGuide isWaiting={connections.some(({ protocol }) => PROTOCOLS[protocol].hasMeterReader)} />
-        )}
-      </>
-    );
-  }
-
-  return (
-    <QueryView query={announcedQuery} hasBanner={false}>
-      {renderSetup}
-    </QueryView>
-  );
+  const readers = announcedQuery.data.filter((device) => device.isMeterReader);
+  if (readers.length === 0) return <ReaderGuide connections={connections} {...screenProps} />;
+  return <ReaderPicker readers={readers} connections={connections} {...screenProps} />;
 }

@@ -11,6 +11,7 @@ import { useConnectionForm, useConnections } from '@/hooks/useConnections';
 
 import { ConnectionSetup } from './ConnectionSetup';
 import { ConnectionStatus } from './ConnectionStatus';
+import { PasswordGuard } from './PasswordGuard';
 
 function ConnectionForm({ protocols, onCreated }) {
   const { t } = useTranslation('connections');
@@ -51,6 +52,7 @@ function CreatedConnection({ connection, onDone }) {
       <Banner tone="warning" icon="key-outline" title={t('create.onceTitle')} message={t('create.onceMessage')} />
       <ConnectionSetup connection={connection} />
       <ConnectionStatus isOnline={isOnline} />
+      <PasswordGuard isActive={!isOnline} />
     </Screen>
   );
 }

@@ -50,6 +50,15 @@ test('does not show the password a second time', async () => {
   expect(screen.queryByText(PASSWORD)).toBeNull();
 });
 
+test('asks before leaving the password of a gateway that has not connected', async () => {
+  mockRoute('get', '/gateway-connections', { items: [{ ...CONNECTION, online: false }] });
+  await createConnection();
+
+  await pressButton('Done');
+
+  expect(await screen.findByText('Have you saved the password?')).toBeVisible();
+});
+
 test('revokes a connection after a confirmation', async () => {
   const requests = mockRoute('delete', '/gateway-connections/:id');
   await renderApp({ path: 'connections' });

@@ -2,18 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, OptionList, Text } from '@/components/ui';
-import { DEVICE_TYPES } from '@/constants/deviceTypes';
+import { buildAnnouncedOptions } from '@/utils/announcedOptions';
 
 /** Offers the announced `devices`, and a new connection for one that is not among them. */
 export function AnnouncedDevicesCard({ devices, connections, selectedDevice, onSelect }) {
   const { t } = useTranslation('devices');
   const navigation = useNavigation();
-  const options = devices.map((device, index) => ({
-    value: index,
-    label: device.name || device.gatewayId,
-    description: connections.find(({ id }) => id === device.connectionId)?.name,
-    icon: DEVICE_TYPES[device.suggestedType].icon,
-  }));
 
   return (
     <Card>
@@ -23,7 +17,7 @@ export function AnnouncedDevicesCard({ devices, connections, selectedDevice, onS
       {devices.length > 0 ? (
         <OptionList
           label={t('add.found', { count: devices.length })}
-          options={options}
+          options={buildAnnouncedOptions(devices, connections)}
           value={devices.indexOf(selectedDevice)}
           onChange={(index) => onSelect(devices[index])}
         />

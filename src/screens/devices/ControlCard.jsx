@@ -40,7 +40,11 @@ function LeadingControl({ layout, device, control }) {
   if (layout === 'setpoint') return <SetpointControl capabilities={device.capabilities} control={control} />;
   if (layout === 'power') return <PowerControl label={t('control.power')} caption={activity} control={control} />;
   if (layout === 'charge') {
-    const captionParts = [device.type === 'battery' && activity, state.powerW && formatPower(state)];
+    const captionParts = [
+      device.type === 'battery' && activity,
+      state.pluggedIn && t('control.pluggedIn'),
+      state.powerW && formatPower(state),
+    ];
     return (
       <Dial
         ratio={state.chargePct / 100}

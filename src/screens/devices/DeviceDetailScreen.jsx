@@ -4,6 +4,7 @@ import { IconButton, Screen, ScreenHeader, StaleDataBanner } from '@/components/
 import { DEVICE_QUERY_KEYS } from '@/hooks/useDevices';
 import { useRefreshQueries } from '@/hooks/useRefreshQueries';
 import { DeviceSchedules } from '@/screens/schedules/DeviceSchedules';
+import { FailedRunBanner } from '@/screens/schedules/FailedRunBanner';
 import { listScheduleActions } from '@/utils/deviceControls';
 
 import { ControlCard } from './ControlCard';
@@ -28,6 +29,7 @@ export function DeviceDetailScreen({ navigation, route }) {
       {(device, query) => (
         <Screen header={<ScreenHeader title={device.name} right={settingsButton} />} onRefresh={refreshDevice}>
           <StaleDataBanner query={query} />
+          <FailedRunBanner deviceId={id} />
           <ControlCard device={device} />
           {listScheduleActions(device).length > 0 && <DeviceSchedules device={device} />}
           <DeviceUsage device={device} />

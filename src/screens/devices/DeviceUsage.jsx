@@ -23,6 +23,7 @@ function UsageTotal({ label, usage: { kWh, costEur } }) {
   );
 }
 
+// A device's days have no split by rate band, so `color` is not one of the bands' colours.
 function UsageChart({ days, color }) {
   const { t } = useTranslation('devices');
   const { formatDate, formatEuros, formatKWh } = useFormat();
@@ -67,7 +68,7 @@ function UsageCard({ usage, isProduction }) {
             <UsageTotal label={t('usage.today')} usage={usage.today} />
             <UsageTotal label={t('usage.monthToDate')} usage={usage.monthToDate} />
           </FieldRow>
-          <UsageChart days={usage.days} color={isProduction ? 'positive' : 'peak'} />
+          <UsageChart days={usage.days} color={isProduction ? 'positive' : 'textSecondary'} />
         </>
       ) : (
         <Text color="textSecondary">{t('usage.empty')}</Text>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Card, Pill, QueryView, SectionHeader, Text } from '@/components/ui';
+import { Card, Pill, QueryView, SectionHeader, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useScheduleFormat } from '@/hooks/useScheduleFormat';
@@ -25,20 +25,6 @@ function NextChange({ change }) {
   });
   const label = t(`next.${change.action}.${change.isEnd ? 'end' : 'start'}`, { when, value: formatAction(change) });
   return <Pill icon="time-outline" label={label} />;
-}
-
-function FailedRunBanner({ failedRun }) {
-  const { t } = useTranslation('schedules');
-  const { formatDate, formatTime } = useFormat();
-  const { at, errorCode } = failedRun;
-  const messageKey = errorCode === 'device_offline' ? 'failedRun.unreachable' : 'failedRun.notConfirmed';
-  return (
-    <Banner
-      tone="error"
-      title={t('failedRun.title')}
-      message={t(messageKey, { date: formatDate(at, 'd MMMM'), time: formatTime(at) })}
-    />
-  );
 }
 
 function SchedulesCard({ device, schedules, nextChange }) {
@@ -84,17 +70,12 @@ function SchedulesCard({ device, schedules, nextChange }) {
   );
 }
 
-/** Shows the failed run, week, next change and schedules of `device`, and opens their editor. */
+/** Shows the week, next change and schedules of `device`, and opens their editor. */
 export function DeviceSchedules({ device }) {
   const query = useSchedules(device.id);
   return (
     <QueryView query={query} hasBanner={false}>
-      {({ items, nextChanges: [nextChange], failedRuns: [failedRun] }) => (
-        <>
-          {failedRun && <FailedRunBanner failedRun={failedRun} />}
-          <SchedulesCard device={device} schedules={items} nextChange={nextChange} />
-        </>
-      )}
+      {({ items, nextChanges }) => <SchedulesCard device={device} schedules={items} nextChange={nextChanges[0]} />}
     </QueryView>
   );
 }
