@@ -8,9 +8,9 @@ import { DevicesFeatureGuard } from '@/components/devices/DevicesFeatureGuard';
 import { SuggestionsEntryCard } from '@/components/SuggestionsEntryCard';
 import { Button, Card, EmptyView, LinkCard, QueryView, Screen, Skeleton, TabHeader } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { DEVICE_QUERY_KEYS, useDevices } from '@/hooks/useDevices';
 import { useRefreshQueries } from '@/hooks/useRefreshQueries';
+import { useSuggestions } from '@/hooks/useSuggestions';
 
 const SKELETON = (
   <DeviceGrid>
@@ -25,7 +25,7 @@ const SKELETON = (
 );
 
 function SuggestionsLink() {
-  const summary = useApiQuery('/suggestions').data?.summary;
+  const summary = useSuggestions().data?.summary;
   return summary ? <SuggestionsEntryCard tint="header" summary={summary} /> : null;
 }
 
