@@ -31,7 +31,7 @@ func (s *Scheduler) deliverCommands(ctx context.Context, claimed claim) {
 		err = event.PublishHomeChange(ctx, s.store.Queries, claimed.device.HomeID, api.EventTypeSchedules)
 	}
 	if err != nil {
-		s.logger.Error("record schedule transition", "device_id", claimed.device.ID, "error", err)
+		s.logger.Error("record schedule transition", "deviceId", claimed.device.ID, "error", err)
 	}
 }
 
@@ -65,7 +65,7 @@ func (s *Scheduler) recordOutcome(ctx context.Context, sent state, sendErr error
 		failure.RetryAt, failure.AttemptCount = new(now.Add(firstRetryDelay<<sent.AttemptCount)), sent.AttemptCount+1
 	default:
 		failure.AttemptCount, failure.FailureCode = maxAttemptCount, &device.ErrCommandNotConfirmed.Code
-		s.logger.Info("schedule transition failed", "device_id", sent.DeviceID, "error", sendErr)
+		s.logger.Info("schedule transition failed", "deviceId", sent.DeviceID, "error", sendErr)
 	}
 	return s.store.FailScheduleCommands(ctx, failure)
 }

@@ -11,6 +11,7 @@ import (
 	"voltine/server/api"
 	"voltine/server/internal/apperror"
 	"voltine/server/internal/database"
+	"voltine/server/internal/device"
 	"voltine/server/internal/event"
 	"voltine/server/internal/home"
 )
@@ -46,6 +47,9 @@ func (s *Service) UpdateSchedule(
 			return err
 		}
 		if input.DeviceID != existing.DeviceID {
+			if _, err := device.Get(ctx, queries, owner.ID, input.DeviceID); err != nil {
+				return err
+			}
 			return apperror.NewInvalidField("deviceId", "invalid")
 		}
 		updated = parseInput(id, existing.Source, input)

@@ -134,6 +134,15 @@ func TestOverlapCheckRefusesUnknownEditedSchedule(t *testing.T) {
 	assert.Equal(t, "schedule_not_found", response.RequireError(http.StatusNotFound).Code)
 }
 
+func TestUpdateRefusesUnknownDevice(t *testing.T) {
+	f := newFixture(t, waterHeater)
+	input := f.newInput("08:00", "10:00")
+	path := "/schedules/" + f.createSchedule(input).ID.String()
+	input.DeviceID = uuid.New()
+
+	assert.Equal(t, "device_not_found", f.user.Put(path, input).RequireError(http.StatusNotFound).Code)
+}
+
 func TestDeviceHasAtMostFiftySchedules(t *testing.T) {
 	f := newFixture(t, waterHeater)
 	for minute := range 50 {
