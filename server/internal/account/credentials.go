@@ -1,7 +1,6 @@
 package account
 
 import (
-	"crypto/sha256"
 	"fmt"
 	"strings"
 
@@ -15,9 +14,6 @@ const PasswordHashCost = 12
 const maxPasswordBytes = 72
 
 func normalizeEmail(email string) string { return strings.ToLower(strings.TrimSpace(email)) }
-
-// hashEmail keeps addresses out of Redis keys.
-func hashEmail(email string) string { return fmt.Sprintf("%x", sha256.Sum256([]byte(email))) }
 
 func (s *Service) hashPassword(password string) ([]byte, error) {
 	hash, err := bcrypt.GenerateFromPassword([]byte(password), s.passwordHashCost)

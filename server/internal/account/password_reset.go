@@ -48,7 +48,7 @@ func NewResetService(accounts *Service, sender *mail.Sender) *ResetService {
 // A job sends the mail, so neither the SMTP server's delay nor its failure reveals the account.
 func (r *ResetService) RequestReset(ctx context.Context, email string) error {
 	email = normalizeEmail(email)
-	if err := r.admitRequest(ctx, "reset-request:"+hashEmail(email), resetRequestLimit); err != nil {
+	if err := r.admitRequest(ctx, "reset-request:"+ratelimit.HashKey(email), resetRequestLimit); err != nil {
 		return err
 	}
 	now := r.accounts.clock.Now()
@@ -62,7 +62,7 @@ func (r *ResetService) RequestReset(ctx context.Context, email string) error {
 // ConfirmReset uses up the code, sets the password, ends every session and starts a new one.
 func (r *ResetService) ConfirmReset(ctx context.Context, input api.PasswordResetConfirmationInput) (api.Session, error) {
 	email := normalizeEmail(input.Email)
-	if err := r.admitRequest(ctx, "reset-confirmation:"+hashEmail(email), signInLimit); err != nil {
+	if err := r.admitRequest(ctx, "reset-confirmation:"+ratelimit.HashKey(email), signInLimit); err != nil {
 		return api.Session{}, err
 	}
 	user, err := r.verifyCode(ctx, email, strings.Join(strings.Fields(input.Code), ""))

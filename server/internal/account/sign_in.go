@@ -51,7 +51,7 @@ func (s *Service) SignUp(ctx context.Context, input api.SignUpInput) (api.Sessio
 // SignIn checks the credentials and starts a session.
 func (s *Service) SignIn(ctx context.Context, input api.SignInInput) (api.Session, error) {
 	email := normalizeEmail(input.Email)
-	if err := s.limiter.CountRequest(ctx, "sign-in:"+hashEmail(email), signInLimit); err != nil {
+	if err := s.limiter.CountRequest(ctx, "sign-in:"+ratelimit.HashKey(email), signInLimit); err != nil {
 		return api.Session{}, err
 	}
 	user, err := s.store.GetUserByEmail(ctx, email)

@@ -39,7 +39,7 @@ func (s *Service) StartConsent(ctx context.Context, homeID uuid.UUID, meterRef s
 	if err := s.Limiter.CountRequest(ctx, "consent-home:"+homeID.String(), accountAttemptLimit); err != nil {
 		return api.MeterLink{}, err
 	}
-	if err := s.Limiter.CountRequest(ctx, "consent-meter:"+meterRef, meterAttemptLimit); err != nil {
+	if err := s.Limiter.CountRequest(ctx, "consent-meter:"+ratelimit.HashKey(meterRef), meterAttemptLimit); err != nil {
 		return api.MeterLink{}, err
 	}
 

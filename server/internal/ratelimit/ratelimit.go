@@ -3,6 +3,7 @@ package ratelimit
 
 import (
 	"context"
+	"crypto/sha256"
 	"errors"
 	"fmt"
 	"math"
@@ -44,6 +45,9 @@ type Limiter struct {
 func NewLimiter(client *redis.Client, namespace string) *Limiter {
 	return &Limiter{limiter: redis_rate.NewLimiter(client), keyPrefix: namespace + ":"}
 }
+
+// HashKey keeps personal data, such as an e-mail address or a meter number, out of Redis keys.
+func HashKey(value string) string { return fmt.Sprintf("%x", sha256.Sum256([]byte(value))) }
 
 // CountRequest returns ErrLimited above limit, and ErrUnavailable without Redis. It guards secrets and quotas.
 func (l *Limiter) CountRequest(ctx context.Context, key string, limit Limit) error {
