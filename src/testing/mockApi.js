@@ -2,7 +2,7 @@
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 
-import { accountReplies } from './fixtures/account';
+import { accountReplies, USER } from './fixtures/account';
 import { analysisReplies } from './fixtures/analysis';
 import { devicesReplies } from './fixtures/devices';
 import { trackingReplies } from './fixtures/tracking';
@@ -20,7 +20,10 @@ const createDefaultHandler = ([path, body]) =>
     body === null ? createResponse({ code: 'not_found' }, 404) : createResponse(body, 200),
   );
 
-export const server = setupServer(...Object.entries(DEFAULT_REPLIES).map(createDefaultHandler));
+// The app sends its language by itself in any test that runs in French.
+const localeHandler = http.patch(`${API_URL}/me`, () => HttpResponse.json(USER));
+
+export const server = setupServer(localeHandler, ...Object.entries(DEFAULT_REPLIES).map(createDefaultHandler));
 
 beforeAll(() => server.listen({ onUnhandledRequest: 'error' }));
 beforeEach(() => server.resetHandlers());
