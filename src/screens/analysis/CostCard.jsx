@@ -1,7 +1,7 @@
 /** A month's cost by band, against its budget. */
 import { useTranslation } from 'react-i18next';
 
-import { Card, Pill, Row, Text } from '@/components/ui';
+import { Card, Divider, Pill, Row, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { getBudgetFinding } from '@/utils/findings';
@@ -36,6 +36,7 @@ export function CostCard({ month, totals, budget }) {
   return (
     <Card>
       <CostDonut totals={totals} />
+      {budget && <Divider />}
       {budget && <BudgetBar month={month} coverageRatio={totals.coverageRatio} budget={budget} />}
       {(isEstimate || hasGaps) && (
         <Row gap={SPACING.sm} wrap>

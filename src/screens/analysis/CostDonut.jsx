@@ -10,9 +10,9 @@ import { useTheme } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 
-const CHART_SIZE = 144;
+const CHART_SIZE = 146;
 // The library leaves this margin around the ring.
-const CHART_MARGIN = 7;
+const CHART_MARGIN = 8;
 const MAX_LARGE_TOTAL_LENGTH = 8;
 
 /**
@@ -38,7 +38,7 @@ export function CostDonut({ totals: { bill, kWhImported } }) {
   // The ring has a fixed size, so the text inside it does not scale.
   const centerLabel = (
     <>
-      <Text variant={total.length > MAX_LARGE_TOTAL_LENGTH ? 'strong' : 'value'} allowFontScaling={false}>
+      <Text variant={total.length > MAX_LARGE_TOTAL_LENGTH ? 'strong' : 'heading'} allowFontScaling={false}>
         {total}
       </Text>
       <Text variant="axis" color="textSecondary" allowFontScaling={false}>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Row, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { createStyles, useTheme } from '@/context/ThemeContext';
+import { createStyles } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
 import { findHighestHour, getLevel, LEVEL_COUNT } from '@/utils/heatMap';
 import { capitalize } from '@/utils/text';
@@ -18,10 +18,9 @@ const MIN_OPACITY = 0.06;
 
 function Cell({ level }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   if (level === null) return <View style={[styles.cell, styles.gap]} />;
   const opacity = MIN_OPACITY + (1 - MIN_OPACITY) * (level / (LEVEL_COUNT - 1)) ** 2;
-  return <View style={[styles.cell, { opacity, backgroundColor: isDark ? colors.brand : colors.link }]} />;
+  return <View style={[styles.cell, styles.measured, { opacity }]} />;
 }
 
 function WeekdayRow({ weekday, hourlyKWh, maxKWh }) {
@@ -87,6 +86,7 @@ const useStyles = createStyles((colors) => ({
   weekday: { width: LABEL_WIDTH },
   cells: { flex: 1, height: 18 },
   cell: { flex: 1, borderRadius: 3 },
+  measured: { backgroundColor: colors.link },
   // An outline takes no space, so a gap is as wide as the other cells.
   gap: { outlineWidth: 1, outlineOffset: -1, outlineStyle: 'dashed', outlineColor: colors.muted },
   hourAxis: { marginLeft: LABEL_WIDTH, marginTop: SPACING.xs },

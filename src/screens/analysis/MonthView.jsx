@@ -38,7 +38,7 @@ function CostSection({ analysis: { month, totals, budget, tariffComparison } }) 
         <TariffCard comparison={tariffComparison} onEdit={openComparisonTariff} />
       ) : (
         <LinkCard
-          tint="tintBlue"
+          tint="tintGreen"
           icon="swap-horizontal"
           title={t('tariff.prompt.title')}
           subtitle={t('tariff.prompt.subtitle')}

@@ -8,15 +8,11 @@ import { useFormat } from '@/hooks/useFormat';
 
 const MARKER_SIZE = 22;
 
-/** Positions `children` at `ratio` (0 to 1) of the row's free width, so that they never overflow it. */
-function PositionedRow({ ratio, style, children }) {
-  return (
-    <Row gap={0} style={style}>
-      <View style={{ flexGrow: ratio }} />
-      {children}
-      <View style={{ flexGrow: 1 - ratio }} />
-    </Row>
-  );
+/** Centres `children` at `percentile` of the width. Near an edge, the box grows inwards instead of overflowing. */
+function PercentileAnchor({ percentile, children }) {
+  const edgeDistancePct = Math.min(percentile, 100 - percentile);
+  const alignSelf = percentile < 50 ? 'flex-start' : 'flex-end';
+  return <View style={{ alignSelf, alignItems: 'center', minWidth: `${2 * edgeDistancePct}%` }}>{children}</View>;
 }
 
 /** A scale of similar homes from the lowest to the highest, with the median at its centre and the home's marker. */
@@ -30,15 +26,17 @@ export function PercentileBar({ percentile, kWh, medianKWh }) {
 
   return (
     <View accessible role="img" aria-label={`${homeLabel}, ${medianLabel}`} style={styles.container}>
-      <PositionedRow ratio={ratio}>
+      <PercentileAnchor percentile={percentile}>
         <Text variant="captionStrong">{homeLabel}</Text>
-      </PositionedRow>
+      </PercentileAnchor>
       <View aria-hidden style={styles.scale}>
         <ProgressBar ratio={ratio} color={ratio > 0.5 ? 'muted' : 'positive'} height={12} />
         <View style={styles.median} />
-        <PositionedRow ratio={ratio} style={styles.overlay}>
-          <View style={styles.marker} />
-        </PositionedRow>
+        <View style={styles.overlay}>
+          <PercentileAnchor percentile={percentile}>
+            <View style={styles.marker} />
+          </PercentileAnchor>
+        </View>
       </View>
       <Row gap={SPACING.sm}>
         <Text variant="axis" color="textSecondary" style={styles.endLabel}>
@@ -58,7 +56,7 @@ export function PercentileBar({ percentile, kWh, medianKWh }) {
 const useStyles = createStyles((colors) => ({
   container: { gap: 2 },
   scale: { height: 28, justifyContent: 'center' },
-  overlay: { position: 'absolute', inset: 0 },
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'center' },
   median: { position: 'absolute', top: 0, bottom: 0, left: '50%', width: 2, backgroundColor: colors.text },
   marker: {
     width: MARKER_SIZE,

@@ -52,7 +52,10 @@ function YearSummary({ comparison: { lastTwelveMonths, offpeakSharePct, breakEve
   );
 }
 
-/** @param {{ comparison: import('@/api/schema').components['schemas']['TariffComparison'], onEdit: Function }} props */
+/**
+ * Shows the month as two bars, and the last 12 months as a summary.
+ * @param {{ comparison: import('@/api/schema').components['schemas']['TariffComparison'], onEdit: () => void }} props
+ */
 export function TariffCard({ comparison, onEdit }) {
   const { t } = useTranslation('analysis');
   const { formatEuros } = useFormat();
