@@ -105,10 +105,15 @@ func listMonthDays(input Input) []reading.Day {
 func projectDays(measuredDays []reading.Day, fitted model) []reading.Day {
 	projectedDays := make([]reading.Day, len(measuredDays))
 	for index, day := range measuredDays {
-		usage := fitted.predictUsage(day.Date, 1-day.CoverageRatio())
+		usage := fitted.predictUsage(day.Date, 1-computeMeasuredFraction(&day))
 		day.Usage = day.Usage.Add(usage)
 		day.Cost = day.Cost.Add(fitted.tariffs.VersionOn(day.Date).PriceUsage(usage))
 		projectedDays[index] = day
 	}
 	return projectedDays
+}
+
+// computeMeasuredFraction differs from CoverageRatio for today, whose remaining hours it counts as unmeasured.
+func computeMeasuredFraction(day *reading.Day) float64 {
+	return float64(day.CoveredMinutes) / float64(max(day.ExpectedMinutes, 1))
 }

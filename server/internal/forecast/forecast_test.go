@@ -85,6 +85,17 @@ func TestPartialDayKeepsItsReadingsAndLeavesTheRateUnchanged(t *testing.T) {
 	assert.Equal(t, (290+1+5)*energy.KilowattHour, actual.Energy)
 }
 
+func TestRemainingHoursOfTodayArePredicted(t *testing.T) {
+	input := newInput(baseTariff, tenKWh, 10)
+	todayAtNoon := newDay(input.Today, baseTariff, tariff.Usage{Total: 5 * energy.KilowattHour}, 12*60)
+	todayAtNoon.PendingMinutes = 12 * 60
+	input.Days = append(input.Days, todayAtNoon)
+
+	actual := predictMonth(t, input)
+
+	assert.Equal(t, 300*energy.KilowattHour, actual.Energy)
+}
+
 func TestPredictedEnergyIsPricedAtTheRecentOffpeakShare(t *testing.T) {
 	usage := tariff.Usage{Total: 10 * energy.KilowattHour, Offpeak: 6 * energy.KilowattHour}
 

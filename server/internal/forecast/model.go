@@ -34,7 +34,7 @@ func fitModel(completeDays []*reading.Day, amplitude Amplitude, tariffs tariff.H
 		for _, day := range completeDays {
 			weight := math.Exp2(-float64(latestDate.DaysSince(day.Date)) / average.halfLifeDays)
 			weightSum += weight
-			energySum += weight * float64(day.Usage.Total) / day.CoverageRatio()
+			energySum += weight * float64(day.Usage.Total) / computeMeasuredFraction(day)
 			factorSum += weight * amplitude.computeFactor(day.Date)
 		}
 		recentRate += average.weight * energySum / weightSum
