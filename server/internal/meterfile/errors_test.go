@@ -96,6 +96,25 @@ func TestUnreadableRowNamesItsLineAndValue(t *testing.T) {
 	}
 }
 
+func TestReadingOfTomorrowIsRefused(t *testing.T) {
+	for name, content := range map[string]string{
+		"interval":    buildLegacyCSV("2026-06-16T00:30:00+02:00;400"),
+		"daily total": "Date;Valeur (en kWh)\n16/06/2026;1",
+	} {
+		t.Run(name, func(t *testing.T) {
+			_, err := parse(content)
+
+			assert.ErrorIs(t, err, meterfile.ErrDateOutOfRange)
+		})
+	}
+}
+
+func TestLastIntervalOfTodayIsAccepted(t *testing.T) {
+	actual := mustParse(t, buildLegacyCSV("2026-06-16T00:00:00+02:00;400"))
+
+	assert.Len(t, actual.Imported.Intervals, 1)
+}
+
 func TestParseStopsWithItsContext(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()

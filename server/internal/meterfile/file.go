@@ -1,10 +1,12 @@
 package meterfile
 
 import (
+	"cmp"
 	"fmt"
 	"slices"
 	"time"
 
+	"voltine/server/internal/apperror"
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/reading"
 )
@@ -87,6 +89,9 @@ func (p *parser) buildFile() (File, error) {
 }
 
 func (p *parser) buildBatch(rows series, direction reading.Direction) (reading.Batch, error) {
+	if err := cmp.Or(p.checkNoFutureDay(rows.intervals), p.checkNoFutureDay(rows.days)); err != nil {
+		return reading.Batch{}, err
+	}
 	intervals, err := p.sortAndDeduplicate(rows.intervals)
 	if err != nil {
 		return reading.Batch{}, err
@@ -103,6 +108,21 @@ func (p *parser) buildBatch(rows series, direction reading.Direction) (reading.B
 	return batch, nil
 }
 
+// checkNoFutureDay refuses a reading that starts after today, which the month to date would leave out.
+func (p *parser) checkNoFutureDay(rows []interval) error {
+	tomorrowStart := (p.today + 1).Start(p.location)
+	for _, row := range rows {
+		if !row.Start.Before(tomorrowStart) {
+			return p.newIntervalError(ErrDateOutOfRange, row)
+		}
+	}
+	return nil
+}
+
+func (p *parser) newIntervalError(cause *apperror.Error, row interval) error {
+	return newRowError(cause, row.line, row.Start.In(p.location).Format(time.DateTime))
+}
+
 // sortAndDeduplicate skips exact copies and refuses any other overlap.
 func (p *parser) sortAndDeduplicate(rows []interval) ([]reading.Interval, error) {
 	slices.SortStableFunc(rows, func(left, right interval) int { return left.Start.Compare(right.Start) })
@@ -116,7 +136,7 @@ func (p *parser) sortAndDeduplicate(rows []interval) ([]reading.Interval, error)
 		case row.Start.Equal(previous.Start) && row.Duration == previous.Duration && row.Energy == previous.Energy:
 			p.skippedRowCount++
 		default:
-			return nil, newRowError(ErrConflictingRows, row.line, row.Start.In(p.location).Format(time.DateTime))
+			return nil, p.newIntervalError(ErrConflictingRows, row)
 		}
 	}
 	return intervals, nil

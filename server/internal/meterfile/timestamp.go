@@ -57,7 +57,7 @@ func (t *table) readDateOrTime(column int) (timestamp, error) {
 	if !isValid {
 		return timestamp{}, newRowError(ErrInvalidDate, t.line, text)
 	}
-	// Today's last interval ends tomorrow at 00:00.
+	// Today's last interval ends tomorrow at 00:00. buildBatch refuses the rest of tomorrow.
 	if parsed.hasDate && (parsed.date < earliestDate || parsed.date > t.parser.today.AddDays(1)) {
 		return timestamp{}, newRowError(ErrDateOutOfRange, t.line, text)
 	}
