@@ -72,7 +72,8 @@ func (s *Service) SaveInTransaction(
 		return ErrLimitReached
 	}
 	// A schedule can still be disabled after its device has lost the capability.
-	if isNew := len(others) == len(before.schedules); isNew || candidate.Enabled {
+	isNew := len(others) == len(before.schedules)
+	if (isNew || candidate.Enabled) && hasKnownCapabilities(before.device) {
 		if err := before.device.ValidateCommand(candidate.GetStartCommand()); err != nil {
 			return err
 		}
@@ -130,6 +131,11 @@ func (s *Service) recordEdit(
 		}
 	}
 	return event.PublishHomeChange(ctx, queries, before.device.HomeID, api.EventTypeSchedules)
+}
+
+// hasKnownCapabilities is false for a device that the user added before its gateway announced it.
+func hasKnownCapabilities(target device.Device) bool {
+	return target.Online || target.Capabilities.IsControllable() || target.Capabilities.Metering
 }
 
 func removeSchedule(schedules []Schedule, id uuid.UUID) []Schedule {

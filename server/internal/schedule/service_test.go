@@ -170,3 +170,15 @@ func TestAnotherHomesIDsAreNotFound(t *testing.T) {
 		assert.Equal(t, http.StatusNotFound, response.Status)
 	}
 }
+
+func TestDeviceThatIsNotAnnouncedYetAcceptsASchedule(t *testing.T) {
+	f := newFixture(t, relay)
+	input := f.newInput("08:00", "10:00")
+	input.DeviceID = apitest.Decode[api.Device](f.user.Post("/devices", api.DeviceInput{
+		Type: api.DeviceTypeOther, Name: "Lamp", GatewayID: "unannounced", ConnectionID: &f.device.ConnectionID,
+	})).ID
+
+	actual := f.createSchedule(input)
+
+	assert.Equal(t, input.DeviceID, actual.DeviceID)
+}
