@@ -1,6 +1,6 @@
 -- The suffix _mwh means milliwatt-hours.
 
--- What one source reported for one direction and local day. The three arrays have one element per interval.
+-- What one source reported for one direction and local day.
 CREATE TABLE interval_days (
     home_id uuid NOT NULL REFERENCES homes ON DELETE CASCADE,
     date date NOT NULL,
@@ -8,10 +8,9 @@ CREATE TABLE interval_days (
     direction text NOT NULL,
     day_start timestamptz NOT NULL,
     daily_total_mwh bigint,
-    -- Elapsed minutes since day_start, in ascending order.
-    start_minutes smallint[] NOT NULL,
-    duration_minutes smallint[] NOT NULL,
-    energies_mwh integer[] NOT NULL,
+    -- 8 big-endian bytes per interval, in ascending order: minutes since day_start (2), duration in minutes (2)
+    -- and milliwatt-hours (4). SQL arrays are converted element by element, by both PostgreSQL and pgx.
+    samples bytea NOT NULL CHECK (length(samples) % 8 = 0),
     PRIMARY KEY (home_id, date, source, direction)
 );
 

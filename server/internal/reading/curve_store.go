@@ -2,7 +2,9 @@ package reading
 
 import (
 	"context"
+	"encoding/binary"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -70,39 +72,48 @@ func deleteCurves(ctx context.Context, queries *database.Queries, homeID uuid.UU
 }
 
 func decodeCurve(row database.ListIntervalDaysRow) sourceCurve {
-	samples := make([]sample, len(row.StartMinutes))
-	for index := range samples {
-		samples[index] = sample{
-			startMinute:     row.StartMinutes[index],
-			durationMinutes: row.DurationMinutes[index],
-			energy:          energy.MilliwattHours(row.EnergiesMwh[index]),
-		}
-	}
 	return sourceCurve{
 		curveKey: curveKey{date: row.Date, source: Source(row.Source), direction: Direction(row.Direction)},
-		curve:    curve{samples: samples, dailyTotal: decodeMeasurement(row.DailyTotalMwh)},
+		curve:    curve{samples: decodeSamples(row.Samples), dailyTotal: decodeMeasurement(row.DailyTotalMwh)},
 		dayStart: row.DayStart,
 	}
 }
 
 func encodeCurve(homeID uuid.UUID, curve sourceCurve) database.InsertIntervalDaysParams {
-	row := database.InsertIntervalDaysParams{
-		HomeID:          homeID,
-		Date:            curve.date,
-		Source:          string(curve.source),
-		Direction:       string(curve.direction),
-		DayStart:        curve.dayStart,
-		DailyTotalMwh:   encodeMeasurement(curve.dailyTotal),
-		StartMinutes:    make([]int16, len(curve.samples)),
-		DurationMinutes: make([]int16, len(curve.samples)),
-		EnergiesMwh:     make([]int, len(curve.samples)),
+	return database.InsertIntervalDaysParams{
+		HomeID:        homeID,
+		Date:          curve.date,
+		Source:        string(curve.source),
+		Direction:     string(curve.direction),
+		DayStart:      curve.dayStart,
+		DailyTotalMwh: encodeMeasurement(curve.dailyTotal),
+		Samples:       encodeSamples(curve.samples),
 	}
-	for index, sample := range curve.samples {
-		row.StartMinutes[index] = sample.startMinute
-		row.DurationMinutes[index] = sample.durationMinutes
-		row.EnergiesMwh[index] = int(sample.energy)
+}
+
+// encodedSampleBytes is the size of one interval in the column interval_days.samples.
+const encodedSampleBytes = 8
+
+func decodeSamples(encoded []byte) []sample {
+	samples := make([]sample, 0, len(encoded)/encodedSampleBytes)
+	for fields := range slices.Chunk(encoded, encodedSampleBytes) {
+		samples = append(samples, sample{
+			startMinute:     int16(binary.BigEndian.Uint16(fields)),
+			durationMinutes: int16(binary.BigEndian.Uint16(fields[2:])),
+			energy:          energy.MilliwattHours(binary.BigEndian.Uint32(fields[4:])),
+		})
 	}
-	return row
+	return samples
+}
+
+func encodeSamples(samples []sample) []byte {
+	encoded := make([]byte, 0, len(samples)*encodedSampleBytes)
+	for _, sample := range samples {
+		encoded = binary.BigEndian.AppendUint16(encoded, uint16(sample.startMinute))
+		encoded = binary.BigEndian.AppendUint16(encoded, uint16(sample.durationMinutes))
+		encoded = binary.BigEndian.AppendUint32(encoded, uint32(sample.energy))
+	}
+	return encoded
 }
 
 func decodeMeasurement(milliwattHours *int64) Measurement {

@@ -1,5 +1,5 @@
 -- name: ListIntervalDays :many
-SELECT date, source, direction, day_start, daily_total_mwh, start_minutes, duration_minutes, energies_mwh
+SELECT date, source, direction, day_start, daily_total_mwh, samples
 FROM interval_days
 WHERE home_id = @home_id AND date >= @from_date AND date < @to_date;
 
@@ -12,9 +12,8 @@ DELETE FROM interval_days
 WHERE home_id = @home_id AND date >= @from_date AND date < @to_date AND source = @source;
 
 -- name: InsertIntervalDays :copyfrom
-INSERT INTO interval_days (
-    home_id, date, source, direction, day_start, daily_total_mwh, start_minutes, duration_minutes, energies_mwh
-) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9);
+INSERT INTO interval_days (home_id, date, source, direction, day_start, daily_total_mwh, samples)
+VALUES ($1, $2, $3, $4, $5, $6, $7);
 
 -- name: GetReadingDateRange :one
 SELECT min(date)::date AS first_date, max(date)::date AS last_date
