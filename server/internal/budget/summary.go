@@ -33,11 +33,7 @@ func LoadSummary(
 ) (Summary, error) {
 	fitRange := forecast.GetFitRange(today.Month())
 	row, err := queries.GetBudgetSummary(ctx, database.GetBudgetSummaryParams{
-		HomeID:            homeID,
-		Today:             today,
-		FitFrom:           fitRange.From,
-		FitTo:             fitRange.To,
-		MinCoveredMinutes: calendar.MinutesPerDay * forecast.MinCoveragePercent / 100,
+		HomeID: homeID, Today: today, FitFrom: fitRange.From, FitTo: fitRange.To,
 	})
 	if err != nil {
 		return Summary{}, fmt.Errorf("get budget summary of home %s: %w", homeID, err)
@@ -51,10 +47,11 @@ func LoadSummary(
 		UnreadAlertCount: row.UnreadAlertCount,
 	}
 
-	yearTotals := make([]reading.DailyTotal, len(row.DayOffsets))
-	for index, dayOffset := range row.DayOffsets {
-		yearTotals[index].Date = fitRange.From.AddDays(int(dayOffset))
-		yearTotals[index].Energy = energy.MilliwattHours(row.EnergiesMwh[index])
+	yearTotals := make([]forecast.MonthTotal, len(row.Months))
+	for index, firstDate := range row.Months {
+		yearTotals[index] = forecast.MonthTotal{
+			Month: firstDate.Month(), Energy: energy.MilliwattHours(row.EnergiesMwh[index]), CoveredMinutes: row.CoveredMinutes[index],
+		}
 	}
 	input := forecast.Input{Today: today, Days: days, Amplitude: forecast.FitAmplitude(yearTotals), Tariffs: tariffs}
 	if predicted, found := forecast.PredictMonth(input); found {

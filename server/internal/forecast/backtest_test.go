@@ -80,11 +80,10 @@ func isEligible(days []reading.Day, month calendar.Range) bool {
 }
 
 func backtestMonth(t *testing.T, homeName string, days []reading.Day, month calendar.Month) []backtestCase {
-	var yearTotals []reading.DailyTotal
-	for _, day := range selectDays(days, GetFitRange(month)) {
-		if day.HasCoverage(MinCoveragePercent) {
-			yearTotals = append(yearTotals, reading.DailyTotal{Date: day.Date, Energy: day.Usage.Total})
-		}
+	var yearTotals []MonthTotal
+	for fitMonth := GetFitRange(month).From.Month(); fitMonth < month; fitMonth++ {
+		totals := reading.SumDays(days, fitMonth.Range())
+		yearTotals = append(yearTotals, MonthTotal{Month: fitMonth, Energy: totals.Usage.Total, CoveredMinutes: totals.CoveredMinutes})
 	}
 	var cases []backtestCase
 	for _, elapsedDayCount := range elapsedDayCounts {

@@ -5,7 +5,7 @@ import (
 	"time"
 
 	"voltine/server/internal/calendar"
-	"voltine/server/internal/reading"
+	"voltine/server/internal/energy"
 )
 
 const (
@@ -17,7 +17,7 @@ const (
 
 	maxFittedAmplitude    = 0.7
 	fittedAmplitudeWeight = 0.75
-	fitDayCount           = 365
+	fitMonthCount         = 12
 	minFitDayCount        = 270
 )
 
@@ -35,26 +35,33 @@ var seasonalCosines = func() (cosines [daysPerLeapCycle]float64) {
 // It is negative for a home that uses more in summer.
 type Amplitude float64
 
-// GetFitRange returns the dates whose totals FitAmplitude needs for a forecast of month.
+// GetFitRange returns the months whose totals FitAmplitude needs for a forecast of month.
 func GetFitRange(month calendar.Month) calendar.Range {
-	return calendar.Range{From: month.FirstDate().AddDays(-fitDayCount), To: month.FirstDate()}
+	return calendar.Range{From: (month - fitMonthCount).FirstDate(), To: month.FirstDate()}
 }
 
-// FitAmplitude fits mean × (1 + amplitude × cosine) to the totals of complete days by least
-// squares, and shrinks the result towards DefaultAmplitude.
-func FitAmplitude(totals []reading.DailyTotal) Amplitude {
-	if len(totals) < minFitDayCount {
-		return DefaultAmplitude
-	}
-	var cosineSum, energySum, squareSum, productSum float64
+// MonthTotal is the energy that a home imported during the measured part of a month.
+type MonthTotal struct {
+	Month          calendar.Month
+	Energy         energy.MilliwattHours
+	CoveredMinutes int
+}
+
+// FitAmplitude fits mean × (1 + amplitude × cosine) to the daily mean of each month by least squares,
+// weighted by its measured days, and shrinks the result towards DefaultAmplitude.
+func FitAmplitude(totals []MonthTotal) Amplitude {
+	var dayCount, cosineSum, energySum, squareSum, productSum float64
 	for _, total := range totals {
-		cosine := getSeasonalCosine(total.Date)
-		cosineSum += cosine
+		cosine, measuredDayCount := computeMeanCosine(total.Month), float64(total.CoveredMinutes)/calendar.MinutesPerDay
+		dayCount += measuredDayCount
+		cosineSum += measuredDayCount * cosine
 		energySum += float64(total.Energy)
-		squareSum += cosine * cosine
+		squareSum += measuredDayCount * cosine * cosine
 		productSum += cosine * float64(total.Energy)
 	}
-	dayCount := float64(len(totals))
+	if dayCount < minFitDayCount {
+		return DefaultAmplitude
+	}
 	slope := (dayCount*productSum - cosineSum*energySum) / (dayCount*squareSum - cosineSum*cosineSum)
 	mean := (energySum - slope*cosineSum) / dayCount
 	if mean <= 0 {
@@ -66,6 +73,15 @@ func FitAmplitude(totals []reading.DailyTotal) Amplitude {
 
 func (a Amplitude) computeFactor(date calendar.Date) float64 {
 	return 1 + float64(a)*getSeasonalCosine(date)
+}
+
+func computeMeanCosine(month calendar.Month) float64 {
+	dates := month.Range()
+	var sum float64
+	for date := dates.From; date < dates.To; date++ {
+		sum += getSeasonalCosine(date)
+	}
+	return sum / float64(dates.DayCount())
 }
 
 func getSeasonalCosine(date calendar.Date) float64 {

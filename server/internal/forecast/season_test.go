@@ -9,24 +9,26 @@ import (
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/energy"
 	"voltine/server/internal/forecast"
-	"voltine/server/internal/reading"
 )
 
-func newSeasonalTotals(amplitude float64, dayCount int) []reading.DailyTotal {
-	totals := make([]reading.DailyTotal, dayCount)
-	for index := range totals {
-		factor := 1 + amplitude*math.Cos(2*math.Pi*float64(index)/365)
-		totals[index] = reading.DailyTotal{
-			Date:   calendar.MustParseDate("2025-01-15").AddDays(index),
-			Energy: energy.MilliwattHours(factor * float64(10*energy.KilowattHour)),
+func newSeasonalTotals(amplitude float64, dayCount int) []forecast.MonthTotal {
+	const peakDayIndex = 14
+	var totals []forecast.MonthTotal
+	for index := range dayCount {
+		if date := calendar.MustParseDate("2025-01-01").AddDays(index); date.Day() == 1 {
+			totals = append(totals, forecast.MonthTotal{Month: date.Month()})
 		}
+		factor := 1 + amplitude*math.Cos(2*math.Pi*float64(index-peakDayIndex)/365)
+		total := &totals[len(totals)-1]
+		total.Energy += energy.MilliwattHours(factor * float64(10*energy.KilowattHour))
+		total.CoveredMinutes += calendar.MinutesPerDay
 	}
 	return totals
 }
 
 func TestFitAmplitude(t *testing.T) {
 	for name, testCase := range map[string]struct {
-		totals   []reading.DailyTotal
+		totals   []forecast.MonthTotal
 		expected float64
 	}{
 		"blends the fit with the default":        {newSeasonalTotals(0.5, 365), 0.75*0.5 + 0.25*0.15},
@@ -41,7 +43,7 @@ func TestFitAmplitude(t *testing.T) {
 	}
 }
 
-func newZeroTotals(dayCount int) []reading.DailyTotal {
+func newZeroTotals(dayCount int) []forecast.MonthTotal {
 	totals := newSeasonalTotals(0, dayCount)
 	for index := range totals {
 		totals[index].Energy = 0

@@ -23,8 +23,8 @@ INSERT INTO monthly_budgets (home_id, first_month, amount_eur) VALUES ($1, $2, $
 ON CONFLICT (home_id, first_month) DO UPDATE SET amount_eur = $3;
 
 -- name: GetBudgetSummary :one
--- One round trip for the Dashboard. budget_eur is 0 without a budget. The arrays describe the complete days
--- of [fit_from, fit_to), and cost less to transfer than a row per day.
+-- One round trip for the Dashboard. budget_eur is 0 without a budget. The arrays describe the months
+-- of [fit_from, fit_to).
 SELECT
     coalesce((
         SELECT amount_eur FROM monthly_budgets
@@ -32,7 +32,8 @@ SELECT
         ORDER BY first_month DESC LIMIT 1
     ), 0)::numeric AS budget_eur,
     (SELECT count(*) FROM alerts WHERE alerts.home_id = @home_id AND read_at IS NULL)::integer AS unread_alert_count,
-    array_agg(date - @fit_from::date)::smallint[] AS day_offsets,
-    array_agg(imported_mwh)::bigint[] AS energies_mwh
-FROM daily_totals
-WHERE daily_totals.home_id = @home_id AND date >= @fit_from AND date < @fit_to AND covered_minutes >= @min_covered_minutes;
+    array_agg(date)::date[] AS months,
+    array_agg(imported_mwh)::bigint[] AS energies_mwh,
+    array_agg(covered_minutes)::integer[] AS covered_minutes
+FROM monthly_totals
+WHERE monthly_totals.home_id = @home_id AND date >= @fit_from AND date < @fit_to;
