@@ -70,7 +70,10 @@ func (s *Service) ImportFile(
 		_, err := s.readings.SaveIntervalsInTransaction(ctx, queries, ref.ID, file.Imported, file.Exported)
 		return err
 	})
-	return summarizeFile(file, ref), err
+	if err != nil {
+		return api.ImportSummary{}, err
+	}
+	return summarizeFile(file, ref.Location)
 }
 
 // recordMeterRef compares meterRef with the meters of the home's link and of its imported readings, then stores it.

@@ -68,3 +68,13 @@ type Batch struct {
 	Intervals   []Interval
 	DailyTotals []DailyTotal
 }
+
+// SumEnergy returns the batch's dates in ascending order, and the energy that the charts would show for it.
+func (b Batch) SumEnergy(location *time.Location) (dates []calendar.Date, total energy.MilliwattHours, err error) {
+	curves, err := groupBatches([]Batch{b}, location)
+	for _, curve := range curves {
+		dates = append(dates, curve.date)
+		total += curve.sumDay(int(curve.date.Duration(location) / time.Minute)).total
+	}
+	return dates, total, err
+}
