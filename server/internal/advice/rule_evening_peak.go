@@ -10,8 +10,8 @@ import (
 const (
 	eveningStartHour = 18
 	eveningEndHour   = 22
-	// minEveningSharePct is well above the 17 % that a constant load gives.
-	minEveningSharePct = 22
+	// minEveningSharePercent is well above the 17 % that a constant load gives.
+	minEveningSharePercent = 22
 )
 
 var eveningPeakRule = rule{
@@ -47,7 +47,7 @@ func evaluateEveningPeak(input Input) (Parameters, money.Amount) {
 		parameters.TargetEnergy += movableEnergy
 		saving += input.priceMoveToOffpeak(movableEnergy, date)
 	}
-	if 100*parameters.Energy < minEveningSharePct*measuredEnergy {
+	if 100*parameters.Energy < minEveningSharePercent*measuredEnergy {
 		return Parameters{}, 0
 	}
 	return parameters, saving

@@ -12,10 +12,10 @@ import (
 )
 
 const (
-	// heatingSavingPct is the share of heating energy that 1 °C less saves according to ADEME.
-	heatingSavingPct = 7
-	// winterBaselinePct raises the summer baseline, since lighting, cooking and hot water also rise in winter.
-	winterBaselinePct = 130
+	// heatingSavingPercent is the share of heating energy that 1 °C less saves according to ADEME.
+	heatingSavingPercent = 7
+	// winterBaselinePercent raises the summer baseline, since lighting, cooking and hot water also rise in winter.
+	winterBaselinePercent = 130
 )
 
 var heatingRule = rule{
@@ -45,12 +45,12 @@ func evaluateHeating(input Input) (Parameters, money.Amount) {
 		return Parameters{}, 0
 	}
 
-	baseline := statistics.ComputeMedian(summerEnergies) * winterBaselinePct / 100
+	baseline := statistics.ComputeMedian(summerEnergies) * winterBaselinePercent / 100
 	var heatingEnergy energy.MilliwattHours
 	for _, consumedEnergy := range monthEnergies {
 		heatingEnergy += consumedEnergy - baseline
 	}
-	saving := input.priceReduction(heatingEnergy*heatingSavingPct/100, input.Summary.CompleteDays...)
+	saving := input.priceReduction(heatingEnergy*heatingSavingPercent/100, input.Summary.CompleteDays...)
 	return Parameters{Energy: heatingEnergy}, saving
 }
 

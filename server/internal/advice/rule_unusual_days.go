@@ -9,9 +9,9 @@ import (
 )
 
 const (
-	// An unusual day exceeds the usual day by both minUnusualExcessPct and minUnusualExcess.
-	minUnusualExcessPct = 60
-	minUnusualExcess    = 4 * energy.KilowattHour
+	// An unusual day exceeds the usual day by both minUnusualExcessPercent and minUnusualExcess.
+	minUnusualExcessPercent = 60
+	minUnusualExcess        = 4 * energy.KilowattHour
 	// maxUnusualDayCount separates exceptions from a cold spell or a return from holiday.
 	maxUnusualDayCount = 4
 )
@@ -61,7 +61,7 @@ func evaluateUnusualDays(input Input) (Parameters, money.Amount) {
 }
 
 func isFarAbove(quantity, reference energy.MilliwattHours) bool {
-	return quantity-reference >= max(minUnusualExcess, reference*minUnusualExcessPct/100)
+	return quantity-reference >= max(minUnusualExcess, reference*minUnusualExcessPercent/100)
 }
 
 // isWeeklyHabit reports whether day is ordinary among the days with its weekday.

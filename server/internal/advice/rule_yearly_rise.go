@@ -6,7 +6,7 @@ import (
 	"voltine/server/internal/money"
 )
 
-const minYearlyRisePct = 15
+const minYearlyRisePercent = 15
 
 var yearlyRiseRule = rule{
 	code:     "yearly_rise",
@@ -37,20 +37,20 @@ func evaluateYearlyRise(input Input) (Parameters, money.Amount) {
 		return Parameters{}, 0
 	}
 
-	risePct := computeRisePct(lastYearTotal, total)
-	usualDayRisePct := computeRisePct(
+	risePercent := computeRisePercent(lastYearTotal, total)
+	usualDayRisePercent := computeRisePercent(
 		computeUsualDailyEnergy(lastYear.CompleteDays), computeUsualDailyEnergy(input.Summary.CompleteDays),
 	)
-	if min(risePct, usualDayRisePct) < minYearlyRisePct {
+	if min(risePercent, usualDayRisePercent) < minYearlyRisePercent {
 		return Parameters{}, 0
 	}
 	avoidableEnergy := (total - lastYearTotal) / 2
 	saving := input.priceReduction(avoidableEnergy, input.Summary.CompleteDays...)
-	return Parameters{Percent: risePct, TargetEnergy: avoidableEnergy}, saving
+	return Parameters{Percent: risePercent, TargetEnergy: avoidableEnergy}, saving
 }
 
-// computeRisePct returns the change from before to after to the nearest percent, or 0 if before is 0.
-func computeRisePct(before, after energy.MilliwattHours) int {
+// computeRisePercent returns the change from before to after to the nearest percent, or 0 if before is 0.
+func computeRisePercent(before, after energy.MilliwattHours) int {
 	if before == 0 {
 		return 0
 	}

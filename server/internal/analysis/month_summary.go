@@ -6,11 +6,8 @@ import (
 	"voltine/server/internal/reading"
 )
 
-const (
-	completeDayCoveragePct = 90
-	// MinCompleteDayCount is the number of complete days below which a month has partial data.
-	MinCompleteDayCount = 20
-)
+// MinCompleteDayCount is the number of complete days below which a month has partial data.
+const MinCompleteDayCount = 20
 
 // MonthSummary is a month's readings. The analysis, the assessment and the advice all start from it.
 type MonthSummary struct {
@@ -30,7 +27,7 @@ func SummarizeMonth(days []reading.Day, month calendar.Month) MonthSummary {
 func FilterCompleteDays(days []reading.Day, dates calendar.Range) []reading.Day {
 	completeDays := make([]reading.Day, 0, dates.DayCount())
 	for _, day := range days {
-		if dates.Contains(day.Date) && day.HasCoverage(completeDayCoveragePct) {
+		if dates.Contains(day.Date) && day.IsComplete() {
 			completeDays = append(completeDays, day)
 		}
 	}

@@ -8,6 +8,7 @@ import (
 
 	"voltine/server/api"
 	"voltine/server/internal/calendar"
+	"voltine/server/internal/database"
 	"voltine/server/internal/energy"
 	"voltine/server/internal/reading"
 )
@@ -86,4 +87,13 @@ func (s *Server) SaveReadings(user *User, batches ...reading.Batch) reading.Chan
 	change, err := s.Readings.SaveIntervals(s.t.Context(), user.Home.ID, batches...)
 	require.NoError(s.t, err)
 	return change
+}
+
+// DeleteLinkReadings removes what the meter link reported on dates for the user's home.
+func (s *Server) DeleteLinkReadings(user *User, dates calendar.Range) {
+	s.t.Helper()
+	require.NoError(s.t, s.Store.RunTransaction(s.t.Context(), func(queries *database.Queries) error {
+		_, err := s.Readings.DeleteIntervalsInTransaction(s.t.Context(), queries, user.Home.ID, reading.SourceLink, dates)
+		return err
+	}))
 }

@@ -130,8 +130,7 @@ func TestTariffCorrectionRepricesTotalAndSavings(t *testing.T) {
 }
 
 func (f fixture) deleteReadings() {
-	_, err := f.server.Readings.DeleteIntervals(f.T.Context(), f.Home.ID, reading.SourceLink, reading.AllDates)
-	require.NoError(f.T, err)
+	f.server.DeleteLinkReadings(f.User, reading.AllDates)
 }
 
 func TestRemovedReadingsRemoveAssessment(t *testing.T) {

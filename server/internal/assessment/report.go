@@ -86,7 +86,7 @@ func (f figures) buildReport(row database.Assessment, summary analysis.MonthSumm
 		Month:         summary.Month.String(),
 		TotalKWh:      summary.Usage.Total.KWh(),
 		TotalEur:      summary.Bill().Total.Euros(),
-		DeltaPct:      computeDeltaPct(analysis.SummarizeMonth(f.days, summary.Month-1), summary),
+		DeltaPct:      computeDeltaPercent(analysis.SummarizeMonth(f.days, summary.Month-1), summary),
 		IsPartial:     summary.IsPartial(),
 		DayCount:      len(summary.CompleteDays),
 		Budget:        budget.NewProgress(monthlyBudget, summary.Bill().Total),
@@ -96,8 +96,8 @@ func (f figures) buildReport(row database.Assessment, summary analysis.MonthSumm
 	}
 }
 
-// computeDeltaPct returns the change in energy to one decimal, or nil if either month has partial data.
-func computeDeltaPct(previous, current analysis.MonthSummary) *decimal.Decimal {
+// computeDeltaPercent returns the change in energy to one decimal, or nil if either month has partial data.
+func computeDeltaPercent(previous, current analysis.MonthSummary) *decimal.Decimal {
 	previousTotal, isPreviousKnown := previous.EstimateFullEnergy()
 	total, isKnown := current.EstimateFullEnergy()
 	if !isKnown || !isPreviousKnown || previousTotal == 0 {

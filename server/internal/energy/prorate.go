@@ -12,3 +12,8 @@ func (m MilliwattHours) Prorate(part, whole int64) MilliwattHours {
 	}
 	return MilliwattHours(quotient)
 }
+
+// Extrapolate scales energy measured during coveredMinutes, which must be positive, to totalMinutes.
+func (m MilliwattHours) Extrapolate(coveredMinutes, totalMinutes int) MilliwattHours {
+	return m * MilliwattHours(totalMinutes) / MilliwattHours(coveredMinutes)
+}

@@ -11,9 +11,6 @@ import (
 )
 
 const (
-	// MinCoveragePercent is the coverage from which a day is complete.
-	MinCoveragePercent = 90
-
 	inputDayCount = 84
 	// A forecast needs minCompleteDayCount complete days among the last recentDayCount.
 	minCompleteDayCount = 3
@@ -57,7 +54,7 @@ func GetInputRange(today calendar.Date) calendar.Range {
 func PredictMonth(input Input) (Forecast, bool) {
 	completeDays := make([]*reading.Day, 0, len(input.Days))
 	for index := range input.Days {
-		if day := &input.Days[index]; day.HasCoverage(MinCoveragePercent) {
+		if day := &input.Days[index]; day.IsComplete() {
 			completeDays = append(completeDays, day)
 		}
 	}

@@ -12,8 +12,8 @@ const (
 	daysPerLeapCycle = 1461
 	daysPerYear      = daysPerLeapCycle / 4.0
 
-	// DefaultAmplitude applies to a home whose history is too short for a fit.
-	DefaultAmplitude Amplitude = 0.15
+	// defaultAmplitude applies to a home whose history is too short for a fit.
+	defaultAmplitude Amplitude = 0.15
 
 	maxFittedAmplitude    = 0.7
 	fittedAmplitudeWeight = 0.75
@@ -48,7 +48,7 @@ type MonthTotal struct {
 }
 
 // FitAmplitude fits mean × (1 + amplitude × cosine) to the daily mean of each month by least squares,
-// weighted by its measured days, and shrinks the result towards DefaultAmplitude.
+// weighted by its measured days, and shrinks the result towards defaultAmplitude.
 func FitAmplitude(totals []MonthTotal) Amplitude {
 	var dayCount, cosineSum, energySum, squareSum, productSum float64
 	for _, total := range totals {
@@ -60,15 +60,15 @@ func FitAmplitude(totals []MonthTotal) Amplitude {
 		productSum += cosine * float64(total.Energy)
 	}
 	if dayCount < minFitDayCount {
-		return DefaultAmplitude
+		return defaultAmplitude
 	}
 	slope := (dayCount*productSum - cosineSum*energySum) / (dayCount*squareSum - cosineSum*cosineSum)
 	mean := (energySum - slope*cosineSum) / dayCount
 	if mean <= 0 {
-		return DefaultAmplitude
+		return defaultAmplitude
 	}
 	fitted := Amplitude(min(max(slope/mean, -maxFittedAmplitude), maxFittedAmplitude))
-	return fittedAmplitudeWeight*fitted + (1-fittedAmplitudeWeight)*DefaultAmplitude
+	return fittedAmplitudeWeight*fitted + (1-fittedAmplitudeWeight)*defaultAmplitude
 }
 
 func (a Amplitude) computeFactor(date calendar.Date) float64 {

@@ -51,11 +51,15 @@ func (l Locale) FormatNumber(value decimal.Decimal, maxDecimalCount int32) strin
 }
 
 // FormatEuros formats amount to the cent: "€12.50" or "12,50 €".
-func (l Locale) FormatEuros(amount money.Amount) string { return l.formatCurrency(amount.Euros(), 2) }
-
-// FormatWholeEuros formats amount to the euro: "€13" or "13 €".
-func (l Locale) FormatWholeEuros(amount money.Amount) string {
-	return l.formatCurrency(amount.Euros(), 0)
+func (l Locale) FormatEuros(amount money.Amount) string {
+	number := l.localizeDigits(amount.Euros().StringFixed(2))
+	if l == French {
+		return l.AppendUnit(number, "€")
+	}
+	if magnitude, isNegative := strings.CutPrefix(number, "-"); isNegative {
+		return "-€" + magnitude
+	}
+	return "€" + number
 }
 
 // FormatKWh formats quantity with at most one decimal: "10.5 kWh" or "10,5 kWh".
@@ -90,26 +94,6 @@ func (l Locale) FormatTime(timeOfDay calendar.TimeOfDay) string {
 		french += fmt.Sprintf("%s%02d", noBreakSpace, minute)
 	}
 	return l.SelectText(timeOfDay.String(), french)
-}
-
-// FormatList joins items as "a, b and c" or "a, b et c".
-func (l Locale) FormatList(items []string) string {
-	lastIndex := len(items) - 1
-	if lastIndex < 1 {
-		return strings.Join(items, "")
-	}
-	return strings.Join(items[:lastIndex], ", ") + l.SelectText(" and ", " et ") + items[lastIndex]
-}
-
-func (l Locale) formatCurrency(euros decimal.Decimal, decimalCount int32) string {
-	number := l.localizeDigits(euros.StringFixed(decimalCount))
-	if l == French {
-		return l.AppendUnit(number, "€")
-	}
-	if magnitude, isNegative := strings.CutPrefix(number, "-"); isNegative {
-		return "-€" + magnitude
-	}
-	return "€" + number
 }
 
 // localizeDigits adds the locale's separators to a plain decimal such as "-1234.5".

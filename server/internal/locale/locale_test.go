@@ -28,10 +28,6 @@ func TestFormatEuros(t *testing.T) {
 	}
 }
 
-func TestFormatWholeEurosRoundsToTheEuro(t *testing.T) {
-	assert.Equal(t, "€13", locale.English.FormatWholeEuros(money.MustParseEuros("12.5")))
-}
-
 func TestFormatNumberOmitsTrailingZeros(t *testing.T) {
 	assert.Equal(t, "20", locale.English.FormatNumber(decimal.RequireFromString("19.96"), 1))
 }
@@ -60,9 +56,4 @@ func TestFormatTimeOmitsZeroMinutesInFrench(t *testing.T) {
 	assert.Equal(t, "22:00", locale.English.FormatTime(22*60))
 	assert.Equal(t, "22\u00a0h", locale.French.FormatTime(22*60))
 	assert.Equal(t, "6\u00a0h\u00a005", locale.French.FormatTime(6*60+5))
-}
-
-func TestFormatListPutsTheConjunctionBeforeTheLastItem(t *testing.T) {
-	assert.Equal(t, "a", locale.English.FormatList([]string{"a"}))
-	assert.Equal(t, "a, b et c", locale.French.FormatList([]string{"a", "b", "c"}))
 }

@@ -23,8 +23,8 @@ const (
 // Rate is a price in microeuros per kilowatt-hour, which equals picoeuros per milliwatt-hour.
 type Rate int64
 
-// RateDecimalCount is the number of decimals of a price in euros per kilowatt-hour that a Rate keeps.
-const RateDecimalCount = 6
+// rateDecimalCount is the number of decimals of a price in euros per kilowatt-hour that a Rate keeps.
+const rateDecimalCount = 6
 
 const amountDecimalCount = 12
 
@@ -52,16 +52,16 @@ func (a Amount) RoundToCent() Amount {
 	return (a + Cent/2) / Cent * Cent
 }
 
-// RateFromEuros converts euros per kilowatt-hour, rounding to RateDecimalCount decimals.
+// RateFromEuros converts euros per kilowatt-hour, rounding to rateDecimalCount decimals.
 func RateFromEuros(eurosPerKWh decimal.Decimal) Rate {
-	return Rate(eurosPerKWh.Shift(RateDecimalCount).Round(0).IntPart())
+	return Rate(eurosPerKWh.Shift(rateDecimalCount).Round(0).IntPart())
 }
 
 // MustParseRate converts a literal such as "0.2516". It panics on an invalid number.
 func MustParseRate(text string) Rate { return RateFromEuros(decimal.RequireFromString(text)) }
 
 // Euros returns the exact rate in euros per kilowatt-hour.
-func (r Rate) Euros() decimal.Decimal { return decimal.New(int64(r), -RateDecimalCount) }
+func (r Rate) Euros() decimal.Decimal { return decimal.New(int64(r), -rateDecimalCount) }
 
 // Multiply returns the exact price of quantity at the rate.
 func (r Rate) Multiply(quantity energy.MilliwattHours) Amount { return Amount(r) * Amount(quantity) }

@@ -14,11 +14,11 @@ import (
 	"voltine/server/internal/reading"
 )
 
-const minLinkCoveragePct = 90
+const minLinkCoveragePercent = 90
 
 // LoadDistributions returns the peers of profile in each of months, which must be finished.
 //
-// A group's totals are taken the first time that they give a home MinPeerCount peers, and never
+// A group's totals are taken the first time that they give a home minPeerCount peers, and never
 // again: the difference between two replies would otherwise expose the home that joined between them.
 func LoadDistributions(
 	ctx context.Context, queries *database.Queries, profile database.Home, months ...calendar.Month,
@@ -83,7 +83,7 @@ func createSnapshots(ctx context.Context, queries *database.Queries, profile dat
 		if slices.Contains(members.homeIDs, profile.ID) {
 			peerCount--
 		}
-		if peerCount < MinPeerCount {
+		if peerCount < minPeerCount {
 			continue
 		}
 		err := queries.CreatePeerSnapshot(ctx, database.CreatePeerSnapshotParams{
@@ -116,7 +116,7 @@ func listMembers(
 		}
 		month := row.Month.Month()
 		monthMinutes := int(month.Range().To.Start(location).Sub(row.Month.Start(location)) / time.Minute)
-		if 100*row.LinkCoveredMinutes < minLinkCoveragePct*monthMinutes {
+		if 100*row.LinkCoveredMinutes < minLinkCoveragePercent*monthMinutes {
 			continue
 		}
 		total := energy.MilliwattHours(row.LinkImportedMwh).Extrapolate(row.LinkCoveredMinutes, monthMinutes)

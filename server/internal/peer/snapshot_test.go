@@ -201,8 +201,7 @@ func TestErasingLinkReadingsRemovesPeerTotal(t *testing.T) {
 	twentieth := f.addLinkedHome(newBatch(reading.SourceLink, 680))
 	require.Equal(t, 490, getMedianKWh(f.user))
 
-	_, err := f.server.Readings.DeleteIntervals(t.Context(), twentieth.Home.ID, reading.SourceLink, reading.AllDates)
-	require.NoError(t, err)
+	f.server.DeleteLinkReadings(twentieth, reading.AllDates)
 
 	assert.Zero(t, getMedianKWh(f.user))
 }

@@ -6,8 +6,8 @@ import (
 	"voltine/server/internal/statistics"
 )
 
-// MinPeerCount is the number of other homes below which a group reveals nothing.
-const MinPeerCount = 20
+// minPeerCount is the number of other homes below which a group reveals nothing.
+const minPeerCount = 20
 
 const (
 	totalStepKWh   = 10
@@ -15,14 +15,14 @@ const (
 )
 
 // Distribution is the rounded monthly totals of the other homes of a group. It exposes only
-// statistics, and only from MinPeerCount totals. The zero value is a group that is too small.
+// statistics, and only from minPeerCount totals. The zero value is a group that is too small.
 type Distribution struct {
 	totalsKWh []int
 }
 
 // ComputeMedianKWh returns the median total, or nil if the group is too small.
 func (d Distribution) ComputeMedianKWh() *int {
-	if len(d.totalsKWh) < MinPeerCount {
+	if len(d.totalsKWh) < minPeerCount {
 		return nil
 	}
 	return new(statistics.ComputeMedian(d.totalsKWh))
@@ -33,7 +33,7 @@ func (d Distribution) ComputeMedianKWh() *int {
 // count as using less.
 func (d Distribution) ComputePercentile(total energy.MilliwattHours) *int {
 	peerCount := len(d.totalsKWh)
-	if peerCount < MinPeerCount {
+	if peerCount < minPeerCount {
 		return nil
 	}
 	totalKWh := roundTotalKWh(total)

@@ -41,6 +41,15 @@ func TestBillLinesAreWholeCentsThatAddUpToTheTotal(t *testing.T) {
 	})
 }
 
+func TestPeakLineAbsorbsTheRoundingDifference(t *testing.T) {
+	actual := listBandTotals(Totals{
+		Usage: tariff.Usage{Total: 2, Offpeak: 1},
+		Cost:  tariff.Cost{Peak: money.MustParseEuros("1.005"), Offpeak: money.MustParseEuros("2.005")},
+	})
+
+	assert.Equal(t, []string{"2.01", "1"}, []string{actual[0].CostEur.String(), actual[1].CostEur.String()})
+}
+
 func TestBandSharesAddUpTo100(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		actual := 0

@@ -40,12 +40,6 @@ func (s *Service) ListDays(ctx context.Context, queries *database.Queries, ref h
 	return loaded.fillDays(loaded.measuredDays, dates), nil
 }
 
-// GetTotals returns the sum of ListDays.
-func (s *Service) GetTotals(ctx context.Context, queries *database.Queries, ref home.Ref, dates calendar.Range) (Totals, error) {
-	days, err := s.ListDays(ctx, queries, ref, dates)
-	return SumDays(days, dates), err
-}
-
 // SimulateDays returns what ListDays would if the home had always had the tariff simulated.
 func (s *Service) SimulateDays(
 	ctx context.Context, queries *database.Queries, ref home.Ref, dates calendar.Range, simulated tariff.Tariff,

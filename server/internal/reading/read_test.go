@@ -10,7 +10,6 @@ import (
 	"voltine/server/dev/loadcurve"
 	"voltine/server/internal/apitest"
 	"voltine/server/internal/calendar"
-	"voltine/server/internal/reading"
 	"voltine/server/internal/tariff"
 )
 
@@ -27,11 +26,11 @@ func TestSimulatedTariffCostsWhatAdoptingItDoes(t *testing.T) {
 	require.NoError(t, err)
 	october := calendar.MustParseMonth("2026-10").Range()
 
-	simulatedDays, err := server.Readings.SimulateDays(t.Context(), server.Store.Queries, user.Home, october, *simulated)
+	actual, err := server.Readings.SimulateDays(t.Context(), server.Store.Queries, user.Home, october, *simulated)
 	require.NoError(t, err)
 
 	user.SaveTariff(input)
-	expected, err := server.Readings.GetTotals(t.Context(), server.Store.Queries, user.Home, october)
+	expected, err := server.Readings.ListDays(t.Context(), server.Store.Queries, user.Home, october)
 	require.NoError(t, err)
-	assert.Equal(t, expected, reading.SumDays(simulatedDays, october))
+	assert.Equal(t, expected, actual)
 }

@@ -28,8 +28,8 @@ const (
 	DirectionProduction Direction = "production"
 )
 
-// MaxHourlyEnergy bounds a plausible measurement. The largest household supply is 36 kVA.
-const MaxHourlyEnergy = 100 * energy.KilowattHour
+// maxHourlyEnergy bounds a plausible measurement. The largest household supply is 36 kVA.
+const maxHourlyEnergy = 100 * energy.KilowattHour
 
 // AllDates contains the date of every valid measurement.
 var AllDates = calendar.Range{From: calendar.NewDate(2000, time.January, 1), To: calendar.NewDate(2100, time.January, 1)}
@@ -42,12 +42,12 @@ type Interval struct {
 }
 
 // IsValid reports whether the interval starts on a whole minute inside AllDates in every time zone,
-// lasts 1 to 60 whole minutes and holds between 0 and MaxHourlyEnergy per hour.
+// lasts 1 to 60 whole minutes and holds between 0 and maxHourlyEnergy per hour.
 func (i Interval) IsValid() bool {
 	return i.Start.After((AllDates.From + 1).UTC()) && i.Start.Before((AllDates.To - 1).UTC()) &&
 		i.Start.Unix()%60 == 0 && i.Start.Nanosecond() == 0 &&
 		i.Duration%time.Minute == 0 && 0 < i.Duration && i.Duration <= time.Hour &&
-		0 <= i.Energy && i.Energy <= MaxHourlyEnergy.Prorate(int64(i.Duration), int64(time.Hour))
+		0 <= i.Energy && i.Energy <= maxHourlyEnergy.Prorate(int64(i.Duration), int64(time.Hour))
 }
 
 // DailyTotal is the energy that the meter reports for one whole local day.
@@ -56,9 +56,9 @@ type DailyTotal struct {
 	Energy energy.MilliwattHours
 }
 
-// IsValid reports whether the date is in AllDates and the total is between 0 and 24 times MaxHourlyEnergy.
+// IsValid reports whether the date is in AllDates and the total is between 0 and 24 times maxHourlyEnergy.
 func (t DailyTotal) IsValid() bool {
-	return AllDates.Contains(t.Date) && 0 <= t.Energy && t.Energy <= 24*MaxHourlyEnergy
+	return AllDates.Contains(t.Date) && 0 <= t.Energy && t.Energy <= 24*maxHourlyEnergy
 }
 
 // Batch is a set of measurements of one source and direction, in any order.

@@ -82,6 +82,9 @@ func (t Totals) HasCoverage(percent int) bool {
 	return t.HasReadings() && 100*t.CoveredMinutes >= percent*t.ExpectedMinutes
 }
 
+// IsComplete reports whether readings cover at least 90 % of the period.
+func (t Totals) IsComplete() bool { return t.HasCoverage(90) }
+
 // Bill returns the cost lines in whole cents. Every screen and alert shows these.
 func (t Totals) Bill() tariff.Bill { return tariff.RoundBill(t.Cost, t.StandingCharge) }
 

@@ -56,18 +56,7 @@ func storeBatches(ctx context.Context, queries *database.Queries, ref home.Ref, 
 	return deriveIngestedTotals(ctx, queries, ref, dates, mergeSources(curves, ref.Location))
 }
 
-// DeleteIntervals removes what source reported on dates. The other sources then fill those days.
-func (s *Service) DeleteIntervals(
-	ctx context.Context, homeID uuid.UUID, source Source, dates calendar.Range,
-) (change Change, err error) {
-	err = s.store.RunTransaction(ctx, func(queries *database.Queries) error {
-		change, err = s.DeleteIntervalsInTransaction(ctx, queries, homeID, source, dates)
-		return err
-	})
-	return change, err
-}
-
-// DeleteIntervalsInTransaction is DeleteIntervals in the transaction of queries.
+// DeleteIntervalsInTransaction removes what source reported on dates. The other sources then fill those days.
 func (s *Service) DeleteIntervalsInTransaction(
 	ctx context.Context, queries *database.Queries, homeID uuid.UUID, source Source, dates calendar.Range,
 ) (Change, error) {

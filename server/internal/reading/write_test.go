@@ -93,18 +93,16 @@ func TestDeletingASourceRevealsTheNextOne(t *testing.T) {
 	server, user := startHome(t, apitest.NewConstantBatch("2027-01-11", "2027-01-14", "1"), live)
 
 	dates := calendar.MustParseRange("2027-01-11", "2027-01-13")
-	_, err := server.Readings.DeleteIntervals(t.Context(), user.Home.ID, reading.SourceLink, dates)
+	server.DeleteLinkReadings(user, dates)
 
-	require.NoError(t, err)
 	assert.Equal(t, []string{"5", "null", "24"}, listItemKWh(user.GetConsumption("2027-01-11", "2027-01-14", "day")))
 }
 
 func TestDeletingEveryReadingEmptiesTheMonth(t *testing.T) {
 	server, user := startHome(t, apitest.NewHourBatch("2027-01-11 10:00", "5"))
 
-	_, err := server.Readings.DeleteIntervals(t.Context(), user.Home.ID, reading.SourceLink, reading.AllDates)
+	server.DeleteLinkReadings(user, reading.AllDates)
 
-	require.NoError(t, err)
 	assert.Nil(t, getJanuaryTotals(user).KWhImported)
 }
 

@@ -25,15 +25,15 @@ type Change struct {
 	IsEnd    bool
 }
 
-// FindActiveOccurrence returns the occurrence that contains now, among the schedules of one device.
-func FindActiveOccurrence(schedules []Schedule, now time.Time, location *time.Location) (Occurrence, bool) {
+// findActiveOccurrence returns the occurrence that contains now, among the schedules of one device.
+func findActiveOccurrence(schedules []Schedule, now time.Time, location *time.Location) (Occurrence, bool) {
 	occurrence, found := findFirstOccurrence(schedules, now, location)
 	return occurrence, found && !occurrence.Start.After(now)
 }
 
-// FindNextChange returns the first boundary after now, among the schedules of one device.
+// findNextChange returns the first boundary after now, among the schedules of one device.
 // Where one schedule ends as another starts, the change is that start.
-func FindNextChange(schedules []Schedule, now time.Time, location *time.Location) (Change, bool) {
+func findNextChange(schedules []Schedule, now time.Time, location *time.Location) (Change, bool) {
 	occurrence, found := findFirstOccurrence(schedules, now, location)
 	if !found {
 		return Change{}, false
@@ -41,7 +41,7 @@ func FindNextChange(schedules []Schedule, now time.Time, location *time.Location
 	if occurrence.Start.After(now) {
 		return Change{Schedule: occurrence.Schedule, At: occurrence.Start}, true
 	}
-	if adjacent, found := FindActiveOccurrence(schedules, occurrence.End, location); found {
+	if adjacent, found := findActiveOccurrence(schedules, occurrence.End, location); found {
 		return Change{Schedule: adjacent.Schedule, At: occurrence.End}, true
 	}
 	return Change{Schedule: occurrence.Schedule, At: occurrence.End, IsEnd: true}, true

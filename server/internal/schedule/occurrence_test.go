@@ -30,7 +30,7 @@ func TestFindActiveOccurrence(t *testing.T) {
 	}
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {
-			_, actual := FindActiveOccurrence([]Schedule{test.schedule}, parseInstant(test.now), calendar.Paris)
+			_, actual := findActiveOccurrence([]Schedule{test.schedule}, parseInstant(test.now), calendar.Paris)
 			assert.Equal(t, test.expected, actual)
 		})
 	}
@@ -65,7 +65,7 @@ func TestFindNextChange(t *testing.T) {
 	}
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {
-			actual, found := FindNextChange([]Schedule{test.schedule}, parseInstant(test.now), calendar.Paris)
+			actual, found := findNextChange([]Schedule{test.schedule}, parseInstant(test.now), calendar.Paris)
 			require.True(t, found)
 			assert.Equal(t, test.expected, actual.At.Format(time.RFC3339))
 		})
@@ -76,7 +76,7 @@ func TestFindNextChangeReturnsStartOfAdjacentSchedule(t *testing.T) {
 	adjacent := newWeeklySchedule("10:00", "12:00", monday)
 	schedules := []Schedule{newWeeklySchedule("08:00", "10:00", monday), adjacent}
 
-	actual, _ := FindNextChange(schedules, getMondayInstant("09:00"), calendar.Paris)
+	actual, _ := findNextChange(schedules, getMondayInstant("09:00"), calendar.Paris)
 
 	assert.Equal(t, adjacent.ID, actual.Schedule.ID)
 	assert.False(t, actual.IsEnd)
@@ -86,7 +86,7 @@ func TestFindNextChangeIgnoresDisabledSchedule(t *testing.T) {
 	disabled := newWeeklySchedule("08:00", "10:00", everyDay...)
 	disabled.Enabled = false
 
-	_, found := FindNextChange([]Schedule{disabled}, getMondayInstant("07:00"), calendar.Paris)
+	_, found := findNextChange([]Schedule{disabled}, getMondayInstant("07:00"), calendar.Paris)
 
 	assert.False(t, found)
 }

@@ -6,9 +6,9 @@ import (
 	"voltine/server/internal/calendar"
 )
 
-// FindOverlap returns the first enabled schedule of others that overlaps candidate.
+// findOverlap returns the first enabled schedule of others that overlaps candidate.
 // The schedule with candidate's own ID is ignored.
-func FindOverlap(candidate Schedule, others []Schedule) (Schedule, bool) {
+func findOverlap(candidate Schedule, others []Schedule) (Schedule, bool) {
 	for _, other := range others {
 		if other.Enabled && other.ID != candidate.ID && hasOverlap(candidate, other) {
 			return other, true

@@ -40,7 +40,7 @@ func TestFindOverlap(t *testing.T) {
 	}
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {
-			_, actual := FindOverlap(test.second, []Schedule{test.first})
+			_, actual := findOverlap(test.second, []Schedule{test.first})
 			assert.Equal(t, test.expected, actual)
 		})
 	}
@@ -50,7 +50,7 @@ func TestFindOverlapIgnoresDisabledSchedule(t *testing.T) {
 	disabled := newWeeklySchedule("08:00", "10:00", monday)
 	disabled.Enabled = false
 
-	_, found := FindOverlap(newWeeklySchedule("08:00", "10:00", monday), []Schedule{disabled})
+	_, found := findOverlap(newWeeklySchedule("08:00", "10:00", monday), []Schedule{disabled})
 
 	assert.False(t, found)
 }
@@ -58,7 +58,7 @@ func TestFindOverlapIgnoresDisabledSchedule(t *testing.T) {
 func TestFindOverlapIgnoresEditedSchedule(t *testing.T) {
 	edited := newWeeklySchedule("08:00", "10:00", monday)
 
-	_, found := FindOverlap(edited, []Schedule{edited})
+	_, found := findOverlap(edited, []Schedule{edited})
 
 	assert.False(t, found)
 }
@@ -69,7 +69,7 @@ func TestFindOverlapMatchesMinuteByMinuteReference(t *testing.T) {
 		for index, first := range schedules {
 			for _, second := range schedules[:index] {
 				expected := hasCommonMinute(first, second, false) || hasCommonMinute(first, second, true)
-				_, actual := FindOverlap(first, []Schedule{second})
+				_, actual := findOverlap(first, []Schedule{second})
 				assert.Equal(t, expected, actual, "%+v and %+v", first, second)
 			}
 		}

@@ -80,7 +80,7 @@ func ListNextChanges(
 func computeNextChanges(schedules []Schedule, now time.Time, location *time.Location) []api.ScheduleChange {
 	changes := []api.ScheduleChange{}
 	for _, deviceSchedules := range GroupByDevice(schedules) {
-		if change, found := FindNextChange(deviceSchedules, now, location); found {
+		if change, found := findNextChange(deviceSchedules, now, location); found {
 			changes = append(changes, convertChange(change))
 		}
 	}

@@ -73,7 +73,7 @@ func (s snapshot) advanceState(current state) state {
 	}
 
 	next.IsOverridden, next.DueAt, next.RetryAt = false, nil, nil
-	if change, found := FindNextChange(s.schedules, s.now, s.location); found {
+	if change, found := findNextChange(s.schedules, s.now, s.location); found {
 		next.DueAt = &change.At
 	}
 	next.IsSending = s.device.Online && len(next.pendingCommands) > 0 && next.AttemptCount < maxAttemptCount

@@ -42,7 +42,7 @@ type snapshot struct {
 func (s snapshot) planTransition(current state) (progress, commandSet) {
 	previous := current.progress
 	endCommands := previous.EndCommands.mergeCommands(current.getFinalCommands()...)
-	occurrence, isActive := FindActiveOccurrence(s.schedules, s.now, s.location)
+	occurrence, isActive := findActiveOccurrence(s.schedules, s.now, s.location)
 	if !isActive {
 		if !slices.ContainsFunc(s.schedules, func(schedule Schedule) bool { return schedule.Enabled }) {
 			return progress{}, endCommands
@@ -106,7 +106,7 @@ func (s snapshot) getTimerEnd(occurrence Occurrence, endCommands commandSet) tim
 	if !s.device.Capabilities.Timer || action == ActionSetpoint || !slices.Contains(endCommands, opposite) {
 		return time.Time{}
 	}
-	adjacent, found := FindActiveOccurrence(s.schedules, occurrence.End, s.location)
+	adjacent, found := findActiveOccurrence(s.schedules, occurrence.End, s.location)
 	switch {
 	case found && adjacent.Schedule.Action == action:
 		return adjacent.End

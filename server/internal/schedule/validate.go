@@ -27,9 +27,9 @@ func Validate(candidate Schedule, others []Schedule, now time.Time, location *ti
 	return nil
 }
 
-// findBlockingSchedule is FindOverlap among the schedules that will still run.
+// findBlockingSchedule is findOverlap among the schedules that will still run.
 func findBlockingSchedule(candidate Schedule, others []Schedule, now time.Time, location *time.Location) (Schedule, bool) {
-	other, found := FindOverlap(candidate, removeExpired(others, now, location))
+	other, found := findOverlap(candidate, removeExpired(others, now, location))
 	return other, found && candidate.Enabled
 }
 

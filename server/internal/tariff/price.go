@@ -48,25 +48,16 @@ func (t Tariff) PriceExport(exported energy.MilliwattHours) money.Amount {
 	return t.ExportRate.Multiply(exported)
 }
 
-// Bill is the cost of a period as it is displayed. Every line is in whole cents,
-// Peak + Offpeak = Energy, and Energy + StandingCharge = Total.
+// Bill is the cost of a period as it is displayed: whole cents, with Energy + StandingCharge = Total.
 type Bill struct {
-	Peak           money.Amount
-	Offpeak        money.Amount
 	Energy         money.Amount
 	StandingCharge money.Amount
 	Total          money.Amount
 }
 
-// RoundBill rounds the exact energy cost and the standing charge once each. The peak line absorbs
-// the rounding difference between the bands.
+// RoundBill rounds the exact energy cost and the standing charge once each.
 func RoundBill(cost Cost, standingCharge money.Amount) Bill {
-	bill := Bill{
-		Offpeak:        cost.Offpeak.RoundToCent(),
-		Energy:         cost.Total().RoundToCent(),
-		StandingCharge: standingCharge.RoundToCent(),
-	}
-	bill.Peak = bill.Energy - bill.Offpeak
+	bill := Bill{Energy: cost.Total().RoundToCent(), StandingCharge: standingCharge.RoundToCent()}
 	bill.Total = bill.Energy + bill.StandingCharge
 	return bill
 }

@@ -55,13 +55,13 @@ func planDevice(home Home, m *model, isEligible ScheduleFilter) []Proposal {
 	propose, templates := selectStrategy(m)
 	for _, template := range templates {
 		template.Source = schedule.SourceAI
-		if proposal, found := propose(m, template, isValid); found && proposal.Saving >= MinMonthlySaving {
+		if proposal, found := propose(m, template, isValid); found && proposal.Saving >= minMonthlySaving {
 			proposals = append(proposals, proposal)
 			others = append(others, proposal.Schedule)
 		}
 	}
 	slices.SortStableFunc(proposals, func(a, b Proposal) int { return cmp.Compare(b.Saving, a.Saving) })
-	return proposals[:min(len(proposals), MaxProposalsPerDevice)]
+	return proposals[:min(len(proposals), maxProposalsPerDevice)]
 }
 
 // selectStrategy returns the device's strategy and the schedules to apply it to: the existing ones, or a new one.

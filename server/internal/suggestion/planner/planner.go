@@ -21,8 +21,8 @@ const (
 	HistoryDayCount = 28
 	// MinDayCount is the number of complete days that a model needs.
 	MinDayCount           = 7
-	MaxProposalsPerDevice = 3
-	MinMonthlySaving      = 50 * money.Cent
+	maxProposalsPerDevice = 3
+	minMonthlySaving      = 50 * money.Cent
 )
 
 // Category selects the constraints under which a device is planned.
