@@ -9,6 +9,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -17,9 +18,10 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/ui';
 import { QueryProvider } from '@/context/QueryProvider';
 import { ServicesContext } from '@/context/ServicesContext';
-import { ThemeProvider } from '@/context/ThemeContext';
+import { createStyles, ThemeProvider } from '@/context/ThemeContext';
 import { useLanguagePreference } from '@/hooks/useLanguagePreference';
 import { useSessionPersistence } from '@/hooks/useSessionPersistence';
+import { recordPendingLinks } from '@/navigation/pendingLink';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useAuthStore } from '@/stores/authStore';
 
@@ -35,6 +37,7 @@ const FONT_ASSETS = {
 SplashScreen.preventAutoHideAsync();
 
 function AppContent() {
+  const styles = useStyles();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isSessionRestored = useSessionPersistence();
   const isLanguageLoaded = useLanguagePreference();
@@ -47,17 +50,20 @@ function AppContent() {
 
   if (!isReady) return null;
   return (
-    <ErrorBoundary>
-      <QueryProvider key={userId} userId={userId}>
-        <RootNavigator />
-      </QueryProvider>
-    </ErrorBoundary>
+    <View style={styles.root}>
+      <ErrorBoundary>
+        <QueryProvider key={userId} userId={userId}>
+          <RootNavigator />
+        </QueryProvider>
+      </ErrorBoundary>
+    </View>
   );
 }
 
 /** @param {{ services: import('@/context/ServicesContext').Services }} props */
 export function App({ services }) {
   useEffect(() => setApiUrl(services.apiUrl), [services.apiUrl]);
+  useEffect(() => recordPendingLinks(), []);
 
   return (
     <ServicesContext value={services}>
@@ -73,3 +79,8 @@ export function App({ services }) {
     </ServicesContext>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  // Visible while an account's cache is read from disk.
+  root: { flex: 1, backgroundColor: colors.background },
+}));

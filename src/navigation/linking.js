@@ -1,5 +1,6 @@
 /** Maps `voltine://` links to the routes that have a `path`. */
 import { getTabRouteName } from './navigationRef';
+import { consumePendingLink } from './pendingLink';
 import { DETAIL_ROUTES, FULL_SCREEN_ROUTES, TABS } from './routes';
 
 const mapPaths = (routes) =>
@@ -14,5 +15,6 @@ const tabScreens = Object.fromEntries(
 
 export const linking = {
   prefixes: ['voltine://'],
+  getInitialURL: consumePendingLink,
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: tabScreens }, ...mapPaths(FULL_SCREEN_ROUTES) } },
 };

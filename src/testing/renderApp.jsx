@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, render, userEvent, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter, Linking } from 'react-native';
 
 import { App } from '@/App';
 import { SESSION_STORAGE_KEY } from '@/hooks/useSessionPersistence';
@@ -41,6 +41,7 @@ export async function renderApp({ path, language = 'en', isSignedIn = true, serv
     await services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify({ token: SESSION.token, userId }));
   setLanguagePreference(language);
   Linking.getInitialURL.mockResolvedValue(path ? `voltine://${path}` : null);
+  Linking.addEventListener.mockImplementation((type, listener) => DeviceEventEmitter.addListener(type, listener));
 
   render(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
