@@ -40,7 +40,6 @@ export function ConfirmSheet({
   );
 }
 
-// Mounted only while it asks: iOS cannot animate the dismissal of a modal together with that of its presenter.
 function DiscardSheet({ onConfirm, onClose }) {
   const { t } = useTranslation();
 
