@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { usePendingAction } from '@/hooks/usePendingAction';
 
 /** Holds the function with which a `Hero` sets the colour behind the status bar. */
@@ -24,11 +25,17 @@ export function Screen({ header, hero, footer, onRefresh, color = 'background', 
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const [heroColor, setHeroColor] = useState(null);
+  const inputScrollProps = useFocusedInputScroll();
   const [refreshContent, isRefreshing] = usePendingAction(() => onRefresh());
 
   const spinnerColor = { brand: colors.onBrand, header: colors.onHeader }[heroColor] ?? colors.textSecondary;
   const refreshControl = onRefresh && (
-    <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} tintColor={spinnerColor} />
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshContent}
+      tintColor={spinnerColor}
+      style={styles.refreshControl}
+    />
   );
 
   return (
@@ -43,6 +50,7 @@ export function Screen({ header, hero, footer, onRefresh, color = 'background', 
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             refreshControl={refreshControl}
+            {...inputScrollProps}
           >
             {hero}
             <View style={[styles.content, header && styles.contentBelowHeader, contentStyle]}>{children}</View>
@@ -57,6 +65,8 @@ export function Screen({ header, hero, footer, onRefresh, color = 'background', 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, gap: SPACING.md },
+  // iOS draws the spinner behind the content, where a hero's colour would hide it.
+  refreshControl: Platform.select({ ios: { zIndex: 1 }, default: {} }),
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.md, gap: SPACING.md },
   contentBelowHeader: { paddingTop: SPACING.xs },
