@@ -1,5 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +6,17 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { BottomSheet, Button, Touchable } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { clampDate, formatLocalDate } from '@/utils/period';
 
-const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
-// A day without a clock change, on which every wall-clock time exists.
-const TIME_REFERENCE_DATE = '2001-01-15';
+// A time is exchanged in UTC, where every wall-clock time exists and JavaScript and the picker agree on the offset.
+const MODES = {
+  date: { parseValue: parseISO, formatValue: formatLocalDate },
+  time: {
+    timeZoneName: 'UTC',
+    parseValue: (time) => parseISO(`2001-01-15T${time}Z`),
+    formatValue: (date) => date.toISOString().slice(11, 16),
+  },
+};
 // Both locales have a 24-hour clock, like the rest of the app.
 const PICKER_LOCALES = { en: 'en-GB', fr: 'fr-FR' };
 
@@ -19,20 +25,29 @@ export function NativeDateTimeInput({ mode, label, text, value, onChange, minimu
   const { t } = useTranslation();
   const { getToday, language } = useFormat();
   const [draftDate, setDraftDate] = useState(null);
+  const { timeZoneName, parseValue, formatValue } = MODES[mode];
   const pickerProps = {
     mode,
+    timeZoneName,
     minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
     maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
   };
 
   function commitDate(date) {
     setDraftDate(null);
-    onChange(format(date, VALUE_PATTERNS[mode]));
+    onChange(formatValue(date));
+  }
+
+  // The iOS wheel shows the nearest allowed date without reporting it as a change.
+  function getInitialValue() {
+    if (mode === 'time') return value || '00:00';
+    const date = value || getToday();
+    return clampDate(date, { firstDate: minimumDate ?? date, lastDate: maximumDate ?? date });
   }
 
   function openPicker() {
     Keyboard.dismiss();
-    const date = parseISO(mode === 'time' ? `${TIME_REFERENCE_DATE}T${value || '00:00'}` : value || getToday());
+    const date = parseValue(getInitialValue());
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({
         ...pickerProps,

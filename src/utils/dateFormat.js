@@ -31,7 +31,9 @@ export function createDateFormatters({ language, timeZone, clock, t }) {
 
   /** Returns the time of an instant of today, and the date and time of any other. */
   const formatTimestamp = (instant) =>
-    formatDate(instant, 'yyyy-MM-dd') === getToday() ? formatTime(instant) : formatDate(instant, 'd MMM, HH:mm');
+    formatDate(instant, 'yyyy-MM-dd') === getToday()
+      ? formatTime(instant)
+      : `${formatDate(instant, 'd MMM')}, ${formatTime(instant)}`;
 
   // 1 January 2001 was a Monday, so that month's first days are the ISO weekdays.
   const formatWeekday = (weekday, pattern = 'EEE') => formatDate(`2001-01-0${weekday}`, pattern);

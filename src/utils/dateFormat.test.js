@@ -34,6 +34,10 @@ test('adds the date to a timestamp of an earlier day', () => {
   expect(createFormatters().formatTimestamp('2027-01-18T17:05:00Z')).toBe('18 Jan, 18:05');
 });
 
+test("formats a timestamp that the phone's zone skips at its own clock change", () => {
+  expect(createFormatters().formatTimestamp('2026-03-08T02:30:00+01:00')).toBe('8 Mar, 02:30');
+});
+
 test.each([
   [[1, 2, 3, 4, 5], 'Weekdays'],
   [[7, 6], 'Weekends'],

@@ -27,7 +27,8 @@ const PERIOD_KINDS = {
   year: { granularity: 'month', unit: 'years', unitCount: 1, getStart: startOfYear },
 };
 
-const formatLocalDate = (date) => formatISO(date, { representation: 'date' });
+/** Writes the calendar date that `date` has in the phone's zone as "yyyy-MM-dd". */
+export const formatLocalDate = (date) => formatISO(date, { representation: 'date' });
 
 /** Returns whether `value` names a kind of period. */
 export const isPeriodKind = (value) => Object.keys(PERIOD_KINDS).includes(value);
