@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { CACHE_STORAGE_KEY } from '@/api/queryPersistence';
 import { SESSION_STORAGE_KEY } from '@/hooks/useSessionPersistence';
+import { useToastStore } from '@/stores/toastStore';
 import { USER } from '@/testing/fixtures/account';
 import { pressButton } from '@/testing/interactions';
 import { mockError, mockNetworkFailure, mockRoute } from '@/testing/mockApi';
@@ -16,6 +18,16 @@ async function renderCachedProfile() {
   await waitFor(async () => expect(await readStoredCache()).toContain('peak_offpeak'));
   return rendered;
 }
+
+async function returnToForeground() {
+  for (const state of ['background', 'active']) {
+    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  }
+}
+
+beforeEach(() => {
+  AppState.addEventListener.mockClear();
+});
 
 describe('session', () => {
   test('sends the stored token as a bearer header', async () => {
@@ -32,6 +44,25 @@ describe('session', () => {
     await renderApp();
 
     expect(await screen.findByText('Your session has ended. Sign in again to continue.')).toBeOnTheScreen();
+  });
+
+  test('starts signed out when the secure store cannot be read', async () => {
+    const secureStorage = { getItem: () => Promise.reject(new Error('Could not decrypt the value')) };
+
+    await renderApp({ isSignedIn: false, services: { secureStorage } });
+
+    expect(screen.getByRole('button', { name: 'Create account' })).toBeOnTheScreen();
+  });
+
+  test('keeps the session when a sign-out is attempted offline', async () => {
+    const { services } = await renderCachedProfile();
+    setOnline(false);
+
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+
+    await waitFor(() => expect(useToastStore.getState().toast?.message).toBe("You're offline"));
+    expect(await services.secureStorage.getItem(SESSION_STORAGE_KEY)).not.toBeNull();
   });
 
   test('erases the token and the cache at sign-out', async () => {
@@ -65,15 +96,21 @@ describe('cold start with a cache', () => {
 });
 
 test('fetches again on return to the foreground', async () => {
-  AppState.addEventListener.mockClear();
   await renderApp({ path: 'profile' });
   mockRoute('get', '/me', { ...USER, email: 'new@example.com' });
 
-  for (const state of ['background', 'active']) {
-    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
-  }
+  await returnToForeground();
 
   expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
+});
+
+test('reads the network state again on return to the foreground', async () => {
+  await renderApp({ isSignedIn: false });
+  NetInfo.refresh.mockClear();
+
+  await returnToForeground();
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });
 
 test('reports a server defect as a non-fatal error without request data', async () => {

@@ -13,7 +13,11 @@ onlineManager.setEventListener((setOnline) =>
 );
 
 focusManager.setEventListener((setFocused) => {
-  const subscription = AppState.addEventListener('change', (state) => setFocused(state !== 'background'));
+  const subscription = AppState.addEventListener('change', (state) => {
+    // iOS reports no network change in the background, and an outdated "offline" would block every request.
+    if (state === 'active') NetInfo.refresh();
+    setFocused(state !== 'background');
+  });
   return () => subscription.remove();
 });
 
