@@ -8,16 +8,23 @@ import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
 const LOCALES = { en: enGB, fr };
 const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}(-\d{2})?$/;
+const DAY_TOKEN_PATTERN = /\bd\b/;
 const WEEKDAY_SET_KEYS = { 1234567: 'weekdays.everyDay', 12345: 'weekdays.weekdays', 67: 'weekdays.weekends' };
 
 /** @param {{ language: 'en' | 'fr', timeZone: string, clock: { now: () => Date }, t: Function }} context */
 export function createDateFormatters({ language, timeZone, clock, t }) {
   const locale = LOCALES[language];
 
-  /** Formats a local date ("2027-01-18"), a month ("2027-01") or an instant with a date-fns `pattern`. */
-  function formatDate(value, pattern = 'd MMM yyyy') {
+  function applyPattern(value, pattern) {
     if (LOCAL_DATE_PATTERN.test(value)) return format(parseISO(value), pattern, { locale });
     return formatInTimeZone(new Date(value), timeZone, pattern, { locale });
+  }
+
+  /** Formats a local date ("2027-01-18"), a month ("2027-01") or an instant with a date-fns `pattern`. */
+  function formatDate(value, pattern = 'd MMM yyyy') {
+    // French writes the first day of a month, and no other, as an ordinal: "1er".
+    const needsOrdinal = language === 'fr' && DAY_TOKEN_PATTERN.test(pattern) && applyPattern(value, 'd') === '1';
+    return applyPattern(value, needsOrdinal ? pattern.replace(DAY_TOKEN_PATTERN, 'do') : pattern);
   }
 
   // Applies the offset in UTC: `formatInTimeZone` is an hour off for a time that the phone's own zone skips.

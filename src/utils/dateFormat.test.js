@@ -30,6 +30,13 @@ test('names a month in French', () => {
   expect(createFormatters({ language: 'fr' }).formatDate('2026-12', 'MMMM yyyy')).toBe('décembre 2026');
 });
 
+test.each([
+  ['2026-08-01', '1er août 2026'],
+  ['2026-08-21', '21 août 2026'],
+])('writes %s in French', (date, expected) => {
+  expect(createFormatters({ language: 'fr' }).formatDate(date)).toBe(expected);
+});
+
 test('adds the date to a timestamp of an earlier day', () => {
   expect(createFormatters().formatTimestamp('2027-01-18T17:05:00Z')).toBe('18 Jan, 18:05');
 });
