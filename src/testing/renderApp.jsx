@@ -1,6 +1,6 @@
 /** Renders the whole app against the mock API. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { act, render, userEvent, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking } from 'react-native';
 
@@ -15,8 +15,10 @@ import { createId } from '@/utils/createId';
 import { createFakeServices } from './fakeServices';
 import { SESSION } from './fixtures/account';
 
-// A reply can arrive between two steps of a test, where React expects updates to be wrapped.
-notifyManager.setNotifyFunction((notify) => act(() => notify()));
+// These tests run on real timers, so replies and animations update the app between two steps, outside any `act`.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // Each test is another account, so that a throttled cache write of the previous test is discarded.
 let userId;
