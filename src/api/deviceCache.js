@@ -19,7 +19,6 @@ export function storeDevice(queryClient, device) {
     if (state.isInvalidated) queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
   }
 
-  patchQuery(['devices', device.id], selectLatest);
   patchQuery(['devices'], (list) => ({ ...list, items: list.items.map(selectLatest) }));
   patchQuery(['dashboard'], (dashboard) => ({ ...dashboard, devices: dashboard.devices.map(selectLatest) }));
 }

@@ -29,3 +29,15 @@ export function buildQueryOptions(path, { params, isOptional = false, ...queryOp
 export function useApiQuery(path, options) {
   return useQuery(buildQueryOptions(path, options));
 }
+
+const selectItems = ({ items }) => items;
+
+/** Reads the `items` of the list at `path`. */
+export function useApiList(path, options) {
+  return useApiQuery(path, { select: selectItems, ...options });
+}
+
+/** Reads the item `itemId` from the cached list at `path`, so that it shows at once and offline. Null if absent. */
+export function useApiListItem(path, itemId) {
+  return useApiQuery(path, { select: ({ items }) => items.find(({ id }) => id === itemId) ?? null });
+}

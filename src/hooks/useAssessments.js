@@ -4,18 +4,16 @@ import { useQueryClient } from '@tanstack/react-query';
 import { api } from '@/api/client';
 
 import { useApiMutation } from './useApiMutation';
-import { useApiQuery } from './useApiQuery';
-
-const selectItems = ({ items }) => items;
+import { useApiList, useApiListItem } from './useApiQuery';
 
 /** Reads the assessments, newest first. */
 export function useAssessments() {
-  return useApiQuery('/assessments', { select: selectItems });
+  return useApiList('/assessments');
 }
 
-/** Reads one assessment from the cached list, so that it opens at once and offline. Null if it does not exist. */
+/** Reads one assessment. The data is null if it does not exist. */
 export function useAssessment(assessmentId) {
-  return useApiQuery('/assessments', { select: ({ items }) => items.find(({ id }) => id === assessmentId) ?? null });
+  return useApiListItem('/assessments', assessmentId);
 }
 
 /** Returns the mutation that sets an advice item's `done` mark to its boolean variable. */

@@ -5,7 +5,7 @@ import { api } from '@/api/client';
 
 import { useApiForm } from './useApiForm';
 import { useApiMutation } from './useApiMutation';
-import { useApiQuery } from './useApiQuery';
+import { useApiList } from './useApiQuery';
 import { DEVICE_QUERY_KEYS } from './useDevices';
 
 /** The first key segments of the queries that depend on the home's connections. */
@@ -13,7 +13,7 @@ export const CONNECTION_QUERY_KEYS = ['gateway-connections', 'live-reader', ...D
 
 /** Reads the connections, which have no password. */
 export function useConnections() {
-  return useApiQuery('/gateway-connections', { select: ({ items }) => items });
+  return useApiList('/gateway-connections');
 }
 
 /** The form that creates a connection. Only `onSuccess` receives the password: it is never cached. */

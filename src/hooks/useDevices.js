@@ -2,21 +2,19 @@
 import { api } from '@/api/client';
 
 import { useApiMutation } from './useApiMutation';
-import { useApiQuery } from './useApiQuery';
+import { useApiList, useApiListItem, useApiQuery } from './useApiQuery';
 
 /** The first key segments of the queries that depend on the home's list of devices. */
 export const DEVICE_QUERY_KEYS = ['devices', 'announced-devices', 'schedules', 'suggestions', 'dashboard'];
 
-const selectItems = ({ items }) => items;
-
 /** Reads the added devices, in order of creation. */
 export function useDevices() {
-  return useApiQuery('/devices', { select: selectItems });
+  return useApiList('/devices');
 }
 
-/** Reads one device from the cached list, so that its screen opens at once and offline. Null if it does not exist. */
+/** Reads one device. The data is null if it does not exist. */
 export function useDevice(deviceId) {
-  return useApiQuery('/devices', { select: ({ items }) => items.find(({ id }) => id === deviceId) ?? null });
+  return useApiListItem('/devices', deviceId);
 }
 
 /** Reads a device's energy and cost for today, the month and the last 7 days. */
@@ -26,7 +24,7 @@ export function useDeviceUsage(deviceId, options) {
 
 /** Reads the devices and meter readers that the home's connections announce. */
 export function useAnnouncedDevices() {
-  return useApiQuery('/announced-devices', { select: selectItems, staleTime: 0 });
+  return useApiList('/announced-devices', { staleTime: 0 });
 }
 
 /** Removes a device and its schedules. */

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useBudgetSettings } from './useBudgetSettings';
 import { useFormat } from './useFormat';
 import { useHome } from './useHome';
+import { useLimitFormat } from './useLimitFormat';
 import { useMeterLink } from './useMeterLink';
 import { useTariff } from './useTariff';
 
 /** Returns one line on each of the home, tariff, meter and budget. A line is empty until its data is loaded. */
 export function useSettingSummaries() {
   const { t } = useTranslation('account');
-  const { formatCompactNumber, formatDate, formatEuros, formatTimestamp } = useFormat();
+  const { formatCompactNumber, formatDate, formatTimestamp } = useFormat();
+  const { formatBudget } = useLimitFormat();
   const home = useHome().data;
   const tariff = useTariff().data;
   const meterLink = useMeterLink().data;
@@ -29,8 +31,7 @@ export function useSettingSummaries() {
 
   function describeBudget({ monthlyBudgetEur, dailyThresholdKWh }) {
     const parts = [
-      monthlyBudgetEur &&
-        t('summaries.budget', { amount: formatEuros(monthlyBudgetEur, Number.isInteger(monthlyBudgetEur) ? 0 : 2) }),
+      monthlyBudgetEur && t('summaries.budget', { amount: formatBudget(monthlyBudgetEur) }),
       dailyThresholdKWh && t('summaries.threshold', { kWh: formatCompactNumber(dailyThresholdKWh) }),
     ];
     return parts.filter(Boolean).join(' · ') || t('summaries.noBudget');

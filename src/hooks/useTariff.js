@@ -6,12 +6,11 @@ import { api } from '@/api/client';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
-/** The queries whose amounts depend on the tariff. */
-export const PRICED_QUERIES = [
+/** The first key segments of the queries whose amounts depend on the tariff. */
+export const PRICED_QUERY_KEYS = [
   'tariff',
   'dashboard',
   'consumption',
-  'readings',
   'alerts',
   'analysis',
   'assessments',
@@ -20,8 +19,8 @@ export const PRICED_QUERIES = [
   'meter-link',
 ];
 
-/** The queries that depend on the comparison tariff. */
-export const COMPARISON_QUERIES = ['comparison-tariff', 'analysis', 'assessments'];
+/** The first key segments of the queries that depend on the comparison tariff. */
+export const COMPARISON_QUERY_KEYS = ['comparison-tariff', 'analysis', 'assessments'];
 
 /** Reads the tariff version in force today. The data is null before the first one is saved. */
 export function useTariff() {
@@ -43,7 +42,7 @@ export function useDeleteTariffVersion(versionId) {
   const { t } = useTranslation('tariff');
   return useApiMutation({
     mutationFn: () => api.delete(`/tariff/versions/${versionId}`),
-    invalidates: PRICED_QUERIES,
+    invalidates: PRICED_QUERY_KEYS,
     successMessage: t('deletion.success'),
   });
 }
@@ -53,7 +52,7 @@ export function useDeleteComparisonTariff() {
   const { t } = useTranslation('tariff');
   return useApiMutation({
     mutationFn: () => api.delete('/comparison-tariff'),
-    invalidates: COMPARISON_QUERIES,
+    invalidates: COMPARISON_QUERY_KEYS,
     successMessage: t('comparison.removal.success'),
   });
 }

@@ -6,7 +6,7 @@ import { buildTariffInput, buildTariffValues } from '@/utils/tariffValues';
 
 import { useApiForm } from './useApiForm';
 import { useFormat } from './useFormat';
-import { COMPARISON_QUERIES, PRICED_QUERIES } from './useTariff';
+import { COMPARISON_QUERY_KEYS, PRICED_QUERY_KEYS } from './useTariff';
 
 /** Creates the first version, or corrects it when the user returns to the onboarding step. */
 export function useFirstTariffForm({ tariff, onSuccess }) {
@@ -14,7 +14,7 @@ export function useFirstTariffForm({ tariff, onSuccess }) {
   return useApiForm({
     defaultValues: buildTariffValues(tariff ?? {}, formatDecimalInput),
     mutationFn: (values) => api.put('/tariff', buildTariffInput(values)),
-    invalidates: ['me', ...PRICED_QUERIES],
+    invalidates: ['me', ...PRICED_QUERY_KEYS],
     onSuccess,
   });
 }
@@ -40,7 +40,7 @@ export function useTariffChangeForm({ tariff, changeType, validFrom, mode }, { o
   return useApiForm({
     defaultValues: { ...buildTariffValues(tariff, formatDecimalInput), changeType, validFrom },
     mutationFn: saveChange,
-    invalidates: PRICED_QUERIES,
+    invalidates: PRICED_QUERY_KEYS,
     successMessage: t('saved'),
     onSuccess,
   });
@@ -53,7 +53,7 @@ export function useComparisonTariffForm({ tariff, onSuccess }) {
   return useApiForm({
     defaultValues: buildTariffValues(tariff, formatDecimalInput),
     mutationFn: (values) => api.put('/comparison-tariff', buildTariffInput(values)),
-    invalidates: COMPARISON_QUERIES,
+    invalidates: COMPARISON_QUERY_KEYS,
     successMessage: t('comparison.saved'),
     onSuccess,
   });

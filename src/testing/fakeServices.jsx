@@ -5,7 +5,7 @@ import { createFakePushGateway } from '../../dev/fakes/pushGateway';
 import { API_URL } from './mockApi';
 
 /** Monday 18 January 2027, 18:41 in Paris. */
-export const NOW = new Date('2027-01-18T17:41:00Z');
+const NOW = new Date('2027-01-18T17:41:00Z');
 
 /** Lets a test pick a time or a date with `fireEvent.changeText(screen.getByLabelText(label), value)`. */
 function FakeDateTimeInput({ label, value, onChange, children }) {

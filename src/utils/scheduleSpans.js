@@ -2,6 +2,7 @@
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 
+import { intersectSpans as intersectDaySpans } from './daySpans';
 import { addDuration } from './period';
 import { formatTimeOfDay, splitAtMidnight } from './timeOfDay';
 
@@ -34,13 +35,11 @@ export function listWeekdaySpans(schedule, weekday) {
 
 /** Returns the spans of a 24-hour clock that both schedules cover. */
 export function intersectSpans(first, second) {
-  return splitAtMidnight(first).flatMap((firstRange) =>
-    splitAtMidnight(second).flatMap((secondRange) => {
-      const startMinute = Math.max(firstRange.startMinute, secondRange.startMinute);
-      const endMinute = Math.min(firstRange.endMinute, secondRange.endMinute);
-      return startMinute < endMinute ? [{ start: formatTimeOfDay(startMinute), end: formatTimeOfDay(endMinute) }] : [];
-    }),
-  );
+  const sharedSpans = intersectDaySpans(splitAtMidnight(first), splitAtMidnight(second));
+  return sharedSpans.map((span) => ({
+    start: formatTimeOfDay(span.startMinute),
+    end: formatTimeOfDay(span.endMinute),
+  }));
 }
 
 /** Returns a weekday on which `other` starts a run that shares a day with `draft`, or undefined. */

@@ -1,7 +1,5 @@
 /** Decides what the tariff editor starts from. */
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import { sub } from 'date-fns/sub';
+import { addDuration } from './period';
 
 /**
  * @typedef {object} TariffEdit
@@ -11,8 +9,6 @@ import { sub } from 'date-fns/sub';
  * @property {string} validFrom
  * @property {string} [maximumDate] The latest `validFrom` allowed.
  */
-
-const subtractFromDate = (date, duration) => format(sub(parseISO(date), duration), 'yyyy-MM-dd');
 
 /** Returns the version in force on `date`. `versions` are newest first, and the oldest also covers earlier dates. */
 export function findVersionInForce(versions, date) {
@@ -29,8 +25,8 @@ export function findVersionInForce(versions, date) {
 export function planTariffEdit(versions, params, today) {
   if (params.isEarlierPrice) {
     const tariff = versions.at(-1);
-    const maximumDate = subtractFromDate(tariff.validFrom, { days: 1 });
-    const validFrom = params.validFrom ?? subtractFromDate(tariff.validFrom, { years: 1 });
+    const maximumDate = addDuration(tariff.validFrom, { days: -1 });
+    const validFrom = params.validFrom ?? addDuration(tariff.validFrom, { years: -1 });
     return { mode: 'earlier', tariff, changeType: 'newPrice', validFrom, maximumDate };
   }
 

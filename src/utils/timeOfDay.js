@@ -6,7 +6,7 @@ export const MINUTES_PER_DAY = 24 * 60;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Returns the minutes from midnight to `time`. */
-export function parseTimeOfDay(time) {
+function parseTimeOfDay(time) {
   const [hours, minutes] = time.split(':').map(Number);
   return hours * 60 + minutes;
 }
