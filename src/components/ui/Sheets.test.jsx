@@ -58,14 +58,17 @@ describe('a sheet opened from a sheet', () => {
   });
 });
 
-test('discarding the edits of a sheet closes its modal', async () => {
+test.each([
+  ['Keep editing', 1],
+  ['Discard', 0],
+])('closing an edited sheet with "%s" leaves %i modals', async (answer, expected) => {
   await openScheduleSheet();
   await fillFields({ Start: '21:00' });
   await pressAndroidBack();
 
-  await pressButton('Discard');
+  await pressButton(answer);
 
-  expect(listPresentedModals()).toHaveLength(0);
+  expect(listPresentedModals()).toHaveLength(expected);
 });
 
 test('a sheet does not cover the screen that a link opens', async () => {
