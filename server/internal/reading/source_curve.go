@@ -75,7 +75,9 @@ type curveBuilder struct {
 func (b curveBuilder) getCurve(batch Batch, date calendar.Date) *sourceCurve {
 	key := curveKey{date: date, source: batch.Source, direction: batch.Direction}
 	if b.curvesByKey[key] == nil {
-		b.curvesByKey[key] = &sourceCurve{curveKey: key, dayStart: date.Start(b.location)}
+		const usualSampleCount = 48
+		empty := curve{samples: make([]sample, 0, usualSampleCount)}
+		b.curvesByKey[key] = &sourceCurve{curveKey: key, curve: empty, dayStart: date.Start(b.location)}
 	}
 	return b.curvesByKey[key]
 }
