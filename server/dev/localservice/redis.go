@@ -36,12 +36,12 @@ func deleteRedisKeys(ctx context.Context, pattern string) error {
 	defer client.Close()
 	pipeline := client.Pipeline()
 	keys := client.Scan(ctx, 0, pattern, 1000).Iterator()
-	for keys.Next(ctx) {
-		pipeline.Del(ctx, keys.Val())
+	for key := range keys.Vals(ctx) {
+		pipeline.Del(ctx, key)
 	}
 	queueNames := client.SScan(ctx, asynqQueuesKey, 0, pattern, 1000).Iterator()
-	for queueNames.Next(ctx) {
-		pipeline.SRem(ctx, asynqQueuesKey, queueNames.Val())
+	for queueName := range queueNames.Vals(ctx) {
+		pipeline.SRem(ctx, asynqQueuesKey, queueName)
 	}
 	_, err = pipeline.Exec(ctx)
 	return errors.Join(keys.Err(), queueNames.Err(), err)

@@ -43,7 +43,10 @@ func (c *curve) readPoint(t *table, end timestamp, step time.Duration, valueColu
 
 // addCurve converts points, in ascending or descending order, to intervals of energy.
 func (p *parser) addCurve(points curve, isExport bool) error {
-	if len(points) > 1 && points[0].end.getWallClock().After(points[len(points)-1].end.getWallClock()) {
+	if len(points) == 0 {
+		return nil
+	}
+	if points[0].end.getWallClock().After(points[len(points)-1].end.getWallClock()) {
 		slices.Reverse(points)
 	}
 	sequence := calendar.WallClockSequence{Location: p.location}
@@ -51,7 +54,8 @@ func (p *parser) addCurve(points curve, isExport bool) error {
 	for index, row := range points {
 		ends[index] = row.end.resolve(&sequence)
 	}
-	inferredSteps := inferSteps(ends)
+	_, zoneOffsetSeconds := ends[0].In(p.location).Zone()
+	steps := inferSteps(ends, zoneOffsetSeconds)
 
 	target := p.getSeries(isExport)
 	target.intervals = slices.Grow(target.intervals, len(points))
@@ -62,18 +66,13 @@ func (p *parser) addCurve(points curve, isExport bool) error {
 		}
 		end, step := ends[index], row.step
 		if step == 0 {
-			step = inferredSteps.getStep(end)
+			step = steps.getStep(end)
 		}
-		if !isValidStep(step, end) {
+		if !steps.isValidStep(step, end.Unix()) {
 			return newRowError(ErrInvalidInterval, row.line, row.end.getWallClock().Format(time.DateTime))
 		}
 		measured := reading.Interval{Start: end.Add(-step).UTC(), Duration: step, Energy: energy.FromAveragePower(row.watts, step)}
 		target.intervals = append(target.intervals, interval{Interval: measured, line: row.line})
 	}
 	return nil
-}
-
-// isValidStep reports whether a meter can record an interval of duration step that ends at end.
-func isValidStep(step time.Duration, end time.Time) bool {
-	return slices.Contains(validSteps, step) && end.Unix()%int64(step/time.Second) == 0
 }

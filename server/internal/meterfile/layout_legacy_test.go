@@ -5,6 +5,10 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"voltine/server/internal/calendar"
+	"voltine/server/internal/meterfile"
 )
 
 func TestLegacyIntervals(t *testing.T) {
@@ -50,6 +54,15 @@ func addPrefix(prefix string, texts []string) []string {
 		prefixed = append(prefixed, prefix+text)
 	}
 	return prefixed
+}
+
+func TestLegacyInfersHourlyStepInZoneWithHalfHourOffset(t *testing.T) {
+	content := buildLegacyCSV("2025-01-20T10:00:00-09:30;800", "2025-01-20T11:00:00-09:30;600")
+
+	file, err := meterfile.Parse(t.Context(), []byte(content), calendar.MustLoadLocation("Pacific/Marquesas"), now)
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"01-20T18:30Z 60 0.8", "01-20T19:30Z 60 0.6"}, formatIntervals(file.Imported))
 }
 
 func TestLegacyKeepsBothOccurrencesOfTheAutumnHour(t *testing.T) {

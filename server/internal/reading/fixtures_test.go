@@ -12,8 +12,8 @@ import (
 )
 
 const (
-	kWh      = energy.KilowattHour
-	halfHour = 30 * time.Minute
+	kWh       = energy.KilowattHour
+	meterStep = 30 * time.Minute
 )
 
 var (

@@ -1,6 +1,8 @@
 package tariff
 
 import (
+	"slices"
+
 	"time"
 
 	"github.com/google/uuid"
@@ -26,9 +28,9 @@ func NewConstantHistory(tariff Tariff) History { return History{{Tariff: tariff}
 // VersionOn returns the version that prices date. The first version also covers earlier dates.
 // An empty history gives the zero Version, which prices everything at 0.
 func (h History) VersionOn(date calendar.Date) Version {
-	for index := len(h) - 1; index >= 0; index-- {
-		if h[index].ValidFrom <= date || index == 0 {
-			return h[index]
+	for index, version := range slices.Backward(h) {
+		if version.ValidFrom <= date || index == 0 {
+			return version
 		}
 	}
 	return Version{}
