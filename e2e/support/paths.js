@@ -9,3 +9,6 @@ export const SERVER_EXECUTABLE = path.join(ROOT_DIRECTORY, 'server/bin/dev');
 
 /** The browser build of the dev entry point. */
 export const BUNDLE_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist');
+
+/** The output of `npm run screenshots`. */
+export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
