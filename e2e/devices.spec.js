@@ -2,6 +2,8 @@ import { connectGateway, findDevice, getDeviceCard, openDevice } from './support
 import { openTab, signIn } from './support/navigation';
 import { expect, test } from './support/test';
 
+const COMMAND_TIMEOUT_MS = 10_000;
+
 const getTankSwitch = (page) => page.getByRole('switch', { name: 'Hot water tank' });
 
 test('acceptance 6: a setpoint of 20.5 °C reaches the gateway and is confirmed', async ({
@@ -21,6 +23,7 @@ test('acceptance 6: a setpoint of 20.5 °C reaches the gateway and is confirmed'
   await expect(page.getByText('20.5°', { exact: true }).last()).toBeVisible();
   const commands = await server.control.get(`/devices/${id}/commands`);
   expect(commands.slice(earlierCommands.length)).toEqual([{ action: 'setpoint', setpointC: 20.5 }]);
+  expect(await findDevice(demoAccount, 'Living room')).toMatchObject({ state: { setpointC: 20.5 } });
 });
 
 test('acceptance 7: an unacknowledged toggle reverts with "Command not confirmed"', async ({
@@ -33,11 +36,13 @@ test('acceptance 7: an unacknowledged toggle reverts with "Command not confirmed
   await signIn(page, demoAccount);
   await openTab(page, 'Devices');
 
+  const startMs = performance.now();
   await getTankSwitch(page).click();
-
   await expect(getTankSwitch(page)).toBeChecked();
   await expect(page.getByText('Command not confirmed')).toBeVisible();
   await expect(getTankSwitch(page)).not.toBeChecked();
+  // A lower bound holds on a machine of any speed.
+  expect(performance.now() - startMs).toBeGreaterThanOrEqual(COMMAND_TIMEOUT_MS);
 });
 
 test('acceptance 11: airplane mode shows the cached chart and disables device controls', async ({

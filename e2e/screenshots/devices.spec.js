@@ -1,7 +1,14 @@
 import { findDevice, getDeviceCard } from '../support/devices';
 import { test } from './support/test';
 
-const DEVICE_NAMES = ['Hot water tank', 'Bedroom radiator', 'Car charger', 'Solar panels', 'Battery', 'Office radiator'];
+const DEVICE_NAMES = [
+  'Hot water tank',
+  'Bedroom radiator',
+  'Car charger',
+  'Solar panels',
+  'Battery',
+  'Office radiator',
+];
 const LONG_NAME = 'Chauffe-eau thermodynamique de la buanderie du sous-sol';
 
 test.beforeEach(({ app, demoAccount }) => app.restoreSession(demoAccount));

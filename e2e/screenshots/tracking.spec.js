@@ -1,15 +1,13 @@
 import { addConstantLoad } from '../support/constantLoad';
 import { test } from './support/test';
 
-const selectBar = (page, index) => page.getByTestId('chart-plot').getByRole('button').nth(index).click();
-
 async function captureTabsAndAssessment({ app, page }, suffix) {
   await page.goto('/');
   await app.captureScreen(`dashboard-${suffix}`);
   await app.openTab('Consumption');
   await app.selectOption('consumption:granularity.week');
   await app.selectOption('consumption:units.euros');
-  await selectBar(page, -2);
+  await app.selectBar(-2);
   await app.captureScreen(`consumption-${suffix}`);
   await app.openTab('Analysis');
   await app.captureScreen(`analysis-${suffix}`);
@@ -22,7 +20,7 @@ async function captureTabsAndAssessment({ app, page }, suffix) {
 test('periods and their pickers', async ({ app, page, demoAccount }) => {
   await app.restoreSession(demoAccount);
   await page.goto('consumption');
-  await selectBar(page, 2);
+  await app.selectBar(2);
   await app.captureScreen('consumption-hour-selected');
   await app.selectOption('consumption:granularity.day');
   await app.pressButton('consumption:period.previous');

@@ -57,6 +57,11 @@ export function createAppDriver(page, language) {
       }, JSON.stringify({ token, userId }));
     },
 
+    async selectBar(index) {
+      await waitForContent();
+      await page.getByTestId('chart-plot').getByRole('button').nth(index).click();
+    },
+
     async captureSkeleton(name) {
       await getControl('progressbar', translateKey('states.loading')).waitFor();
       await capturePage(name);

@@ -8,7 +8,12 @@ export function listPageDefects() {
   // Longer words are addresses and credentials, which may break anywhere.
   const WORD_PATTERN = /(?<=^| )[^ \n/–-]{2,20}(?= |$)/g;
   const MIN_TARGET_SIZE = 44;
-  const STATE_ATTRIBUTES = { checkbox: 'aria-checked', radio: 'aria-checked', switch: 'aria-checked', tab: 'aria-selected' };
+  const STATE_ATTRIBUTES = {
+    checkbox: 'aria-checked',
+    radio: 'aria-checked',
+    switch: 'aria-checked',
+    tab: 'aria-selected',
+  };
 
   const defects = new Set();
   const listElements = (selector) => [...document.querySelectorAll(selector)].filter((node) => node.checkVisibility());

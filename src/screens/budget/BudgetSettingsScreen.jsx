@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DiscardGuard, QueryView, Screen, ScreenHeader, StaleDataBanner } from '@/components/ui';
+import { FormScreen } from '@/components/FormScreen';
+import { QueryView, Screen, ScreenHeader, StaleDataBanner } from '@/components/ui';
 import { useBudgetForm } from '@/hooks/useBudgetForm';
 import { useBudgetSettings } from '@/hooks/useBudgetSettings';
 import { useLimitFormat } from '@/hooks/useLimitFormat';
@@ -20,10 +21,7 @@ function BudgetForm({ header, query }) {
   const thresholdHint = useThresholdHint(useWatch({ control: form.control, name: 'dailyThresholdKWh' }));
 
   return (
-    <Screen
-      header={header}
-      footer={<Button label={t('actions.save')} onPress={form.submit} isLoading={form.formState.isSubmitting} />}
-    >
+    <FormScreen form={form} header={header}>
       <StaleDataBanner query={query} />
       <NotificationBanner />
       <LimitCard
@@ -58,8 +56,7 @@ function BudgetForm({ header, query }) {
           t('threshold.range', { min: formatThreshold(min), max: formatThreshold(max) })
         }
       />
-      <DiscardGuard form={form} />
-    </Screen>
+    </FormScreen>
   );
 }
 

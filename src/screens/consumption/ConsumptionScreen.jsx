@@ -16,7 +16,7 @@ export function ConsumptionScreen() {
 
   if (!dashboardQuery.data?.latestDay) {
     return (
-      <Screen header={<TabHeader title={t('tabs.Consumption')} />} onRefresh={dashboardQuery.refetch}>
+      <Screen header={<TabHeader title={t('title')} />} onRefresh={dashboardQuery.refetch}>
         <QueryView query={dashboardQuery} skeleton={<SkeletonCard height={400} />}>
           {(dashboard) => <NoReadingsView meterLinkStatus={dashboard.meterLinkStatus} />}
         </QueryView>
@@ -33,7 +33,7 @@ export function ConsumptionScreen() {
   );
   return (
     <PeriodView
-      header={<TabHeader title={t('tabs.Consumption')} right={unitToggle} />}
+      header={<TabHeader title={t('title')} right={unitToggle} />}
       dashboardQuery={dashboardQuery}
       unit={unit}
     />

@@ -216,6 +216,13 @@ test('shows exported energy', async () => {
   expect(await screen.findByText('3.20 kWh sent to the grid')).toBeVisible();
 });
 
+test('omits an export of 0 kWh', async () => {
+  await renderToday({ kWhExported: 0 });
+  await screen.findByText('Standing charge');
+
+  expect(screen.queryByText(/sent to the grid/)).toBeNull();
+});
+
 test("offline, shows the Dashboard's day even if Consumption was never opened", async () => {
   const { user } = await renderConsumption({ path: 'dashboard' });
   await screen.findByText('€82.40');

@@ -78,7 +78,7 @@ export function PeriodChart({ consumption, unit, readingRange, selectedKey, onSe
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: 37 },
+  summary: { minHeight: 40 },
   unit: { letterSpacing: 0 },
   gapNote: { marginTop: SPACING.md },
 });

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, LinkCard } from '@/components/ui';
+import { EstimateBanners } from '@/components/EstimateBanners';
+import { LinkCard } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { hasReadings } from '@/utils/consumptionItems';
@@ -12,14 +12,13 @@ import { BillCard } from './BillCard';
 /** The bill of `consumption`, its exported energy, and the reasons for which it is an estimate. */
 export function PeriodTotals({ consumption, style }) {
   const { t } = useTranslation('consumption');
-  const navigation = useNavigation();
   const { formatKWh } = useFormat();
   const { kWhExported, estimateReasons } = consumption.totals;
 
   return (
     <View style={[styles.container, style]}>
       {hasReadings(consumption.totals) && <BillCard consumption={consumption} />}
-      {kWhExported !== null && (
+      {kWhExported > 0 && (
         <LinkCard
           tint="tintGreen"
           icon="arrow-redo"
@@ -28,14 +27,7 @@ export function PeriodTotals({ consumption, style }) {
           subtitle={t('export.subtitle')}
         />
       )}
-      {estimateReasons.includes('earlier_price') && (
-        <Banner
-          message={t('estimate.earlierPrice')}
-          actionLabel={t('estimate.enterEarlierPrice')}
-          onAction={() => navigation.navigate('TariffEditor', { isEarlierPrice: true })}
-        />
-      )}
-      {estimateReasons.includes('daily_total') && <Banner message={t('estimate.dailyTotal')} />}
+      <EstimateBanners reasons={estimateReasons} />
     </View>
   );
 }

@@ -11,6 +11,11 @@ const MAX_CARD_COUNT = 4;
 
 const openDevices = () => navigateToTab('Devices');
 
+function getSortRank(device) {
+  if (!device.online) return 2;
+  return hasQuickToggle(device) ? 0 : 1;
+}
+
 function FirstDevicePrompt() {
   const { t } = useTranslation('devices');
   // Reads the cache only: the Dashboard makes a single request.
@@ -21,12 +26,12 @@ function FirstDevicePrompt() {
   );
 }
 
-/** The Dashboard's quick toggles: the first few devices, starting with those that have a switch. */
+/** The Dashboard's quick toggles: the first few devices, with switches first and unreachable devices last. */
 export function DashboardDevices({ devices, nextChanges }) {
   const { t } = useTranslation('devices');
   if (devices.length === 0) return <FirstDevicePrompt />;
 
-  const sortedDevices = [...devices.filter(hasQuickToggle), ...devices.filter((device) => !hasQuickToggle(device))];
+  const sortedDevices = [...devices].sort((first, second) => getSortRank(first) - getSortRank(second));
   return (
     <>
       <SectionHeader title={t('title')} actionLabel={t('actions.seeAll')} onAction={openDevices} />

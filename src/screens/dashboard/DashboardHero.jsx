@@ -103,9 +103,9 @@ export function DashboardHero({ dashboard, isLoading }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingHorizontal: 20, gap: 0 },
+  hero: { paddingHorizontal: 20, paddingBottom: 20, gap: 0 },
   month: { flex: 1 },
-  prompt: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  prompt: { gap: SPACING.md },
   illustration: { alignItems: 'center' },
-  promptTitle: { fontSize: 23, lineHeight: 30 },
+  promptTitle: { fontSize: 23, lineHeight: 31 },
 });

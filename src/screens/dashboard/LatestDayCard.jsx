@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { StackedBarChart } from '@/components/charts';
+import { LegendItem } from '@/components/charts/LegendItem';
 import { Card, Row, Text, Touchable } from '@/components/ui';
 import { BAND_APPEARANCES, BAND_SEGMENT_COLORS } from '@/constants/bands';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
-import { useTheme } from '@/context/ThemeContext';
 import { useConsumptionBars } from '@/hooks/useConsumptionBars';
 import { useFormat } from '@/hooks/useFormat';
 import { usePeriodName } from '@/hooks/usePeriodName';
@@ -15,17 +15,14 @@ import { getPeriod } from '@/utils/period';
 
 function BandLegend({ band, sharePct }) {
   const { t } = useTranslation('consumption');
-  const { colors } = useTheme();
   const { formatPercent } = useFormat();
-  return (
-    <Row gap={6} style={styles.band}>
-      <View style={[styles.swatch, { backgroundColor: colors[BAND_APPEARANCES[band].color] }]} />
-      <Text variant="caption">
-        {`${t(`bands.${band}`)} `}
-        <Text variant="captionStrong">{formatPercent(sharePct / 100)}</Text>
-      </Text>
-    </Row>
+  const label = (
+    <>
+      {`${t(`bands.${band}`)} `}
+      <Text variant="captionStrong">{formatPercent(sharePct / 100)}</Text>
+    </>
   );
+  return <LegendItem color={BAND_APPEARANCES[band].color} label={label} style={styles.band} />;
 }
 
 /**
@@ -88,5 +85,4 @@ const styles = StyleSheet.create({
   legend: { marginTop: 10 },
   band: { marginRight: SPACING.md },
   endTime: { marginLeft: 'auto' },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -107,7 +107,7 @@ export function MonthToDate({ dashboard }) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 10 },
+  container: { gap: 14 },
   cost: { marginRight: 10 },
   figures: { marginTop: -SPACING.sm, pointerEvents: 'none' },
   notes: { marginTop: -SPACING.xs },

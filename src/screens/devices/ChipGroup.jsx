@@ -1,15 +1,17 @@
 import { Icon, Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 /**
- * A wrapping radio group, for more short options than a `SegmentedControl` fits.
+ * A radio group in two columns, for more short options than a `SegmentedControl` fits.
  * @param {{ options: { value: string, label: string, icon: string }[], value?: string,
  *   onChange: (value: string) => void, label: string, disabled?: boolean }} props
  */
 export function ChipGroup({ options, value, onChange, label, disabled = false }) {
   const styles = useStyles();
+  const widthStyle = { width: useHasLargeText() ? '100%' : '48.5%' };
 
   function selectValue(newValue) {
     playSelectionHaptic();
@@ -27,10 +29,10 @@ export function ChipGroup({ options, value, onChange, label, disabled = false })
         aria-checked={isSelected}
         disabled={disabled}
         onPress={() => selectValue(option.value)}
-        style={[styles.chip, isSelected && styles.selected]}
+        style={[styles.chip, widthStyle, isSelected && styles.selected]}
       >
         <Icon name={option.icon} size={16} color={color} />
-        <Text variant="captionStrong" color={color}>
+        <Text variant="captionStrong" color={color} style={styles.label}>
           {option.label}
         </Text>
       </Touchable>
@@ -38,26 +40,34 @@ export function ChipGroup({ options, value, onChange, label, disabled = false })
   }
 
   return (
-    <Row role="radiogroup" aria-label={label} gap={SPACING.sm} wrap style={disabled && styles.disabled}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap={0}
+      justify="space-between"
+      wrap
+      style={[styles.grid, disabled && styles.disabled]}
+    >
       {options.map(renderChip)}
     </Row>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  grid: { rowGap: SPACING.sm },
   chip: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.pill,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    borderRadius: RADIUS.field,
     borderWidth: 1.5,
     borderColor: colors.field,
     backgroundColor: colors.field,
   },
   selected: { borderColor: colors.onBrand, backgroundColor: colors.brand },
+  label: { flex: 1 },
   disabled: { opacity: 0.5 },
 }));

@@ -38,7 +38,10 @@ function LeadingControl({ layout, device, control }) {
   const activity = capitalize(formatActivity(device.type, state) ?? '');
 
   if (layout === 'setpoint') return <SetpointControl capabilities={device.capabilities} control={control} />;
-  if (layout === 'power') return <PowerControl label={t('control.power')} caption={activity} control={control} />;
+  if (layout === 'power') {
+    const { tint } = DEVICE_TYPES[device.type];
+    return <PowerControl label={t('control.power')} caption={activity} tint={tint} control={control} />;
+  }
   if (layout === 'charge') {
     const captionParts = [
       device.type === 'battery' && activity,

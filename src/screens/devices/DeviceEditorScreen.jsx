@@ -16,12 +16,7 @@ function DeviceEditor({ device, onSaved }) {
   const form = useEditDeviceForm(device, { successMessage: t('edit.success'), onSuccess: onSaved });
   const removal = useRemoveDevice(device.id, { successMessage: t('remove.success') });
   const { icon, tint } = DEVICE_TYPES[device.type];
-  const removalTexts = {
-    action: t('remove.action'),
-    title: t('remove.title', { name: device.name }),
-    message: t('remove.message'),
-    confirm: t('remove.confirm'),
-  };
+  const removalTexts = t('remove', { returnObjects: true, name: device.name });
 
   return (
     <FormScreen form={form} header={<ScreenHeader title={t('edit.title')} />}>

@@ -139,3 +139,12 @@ test("shows a device's next change on the Dashboard, in the home's time zone", a
 
   expect(await screen.findByText('Off · starts 22:00')).toBeVisible();
 });
+
+test('lists an unreachable device last on the Dashboard', async () => {
+  mockRoute('get', '/dashboard', { ...DASHBOARD, devices: [{ ...WATER_HEATER, online: false }, THERMOSTAT] });
+
+  await renderApp();
+
+  const names = await screen.findAllByText(new RegExp(`${WATER_HEATER.name}|${THERMOSTAT.name}`));
+  expect(names.at(-1)).toHaveTextContent(WATER_HEATER.name);
+});

@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconBadge, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { createStyles } from '@/context/ThemeContext';
+import { useTheme } from '@/context/ThemeContext';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { capitalize } from '@/utils/text';
 
 /**
  * The large on/off button of a device whose main control is its switch.
- * @param {{ label: string, caption?: string, control: import('@/hooks/useDeviceCommand').DeviceControl }} props
+ * @param {{ label: string, caption?: string, tint: import('@/constants/theme').ColorName,
+ *   control: import('@/hooks/useDeviceCommand').DeviceControl }} props
  */
-export function PowerControl({ label, caption, control }) {
+export function PowerControl({ label, caption, tint, control }) {
   const { t } = useTranslation('devices');
-  const styles = useStyles();
+  const { colors } = useTheme();
   const isOn = Boolean(control.state.on);
 
   function togglePower() {
@@ -29,11 +30,17 @@ export function PowerControl({ label, caption, control }) {
         aria-checked={isOn}
         disabled={control.isDisabled}
         onPress={togglePower}
-        style={[styles.ring, isOn && styles.ringOn, control.isDisabled && styles.disabled]}
+        style={[
+          styles.ring,
+          { backgroundColor: colors[isOn ? 'tintGreen' : tint] },
+          control.isDisabled && styles.disabled,
+        ]}
       >
         <IconBadge icon="power" size={112} tint={isOn ? 'positive' : 'raised'} color={isOn ? 'onPositive' : 'text'} />
       </Touchable>
-      <Text variant="figure">{capitalize(t(isOn ? 'activity.on' : 'activity.off'))}</Text>
+      <Text variant="figure" color={control.isDisabled ? 'textSecondary' : 'text'}>
+        {capitalize(t(isOn ? 'activity.on' : 'activity.off'))}
+      </Text>
       {Boolean(caption) && (
         <Text variant="caption" color="textSecondary">
           {caption}
@@ -43,9 +50,8 @@ export function PowerControl({ label, caption, control }) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { alignItems: 'center' },
-  ring: { padding: SPACING.lg, marginVertical: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.field },
-  ringOn: { backgroundColor: colors.tintGreen },
+  ring: { padding: SPACING.lg, marginVertical: SPACING.sm, borderRadius: RADIUS.pill },
   disabled: { opacity: 0.45 },
-}));
+});

@@ -8,6 +8,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useScheduleFormat } from '@/hooks/useScheduleFormat';
 import { useSchedules } from '@/hooks/useSchedules';
+import { addDuration } from '@/utils/period';
 import { isFinished } from '@/utils/scheduleSpans';
 
 import { ScheduleEditorSheet } from './ScheduleEditorSheet';
@@ -18,8 +19,8 @@ function NextChange({ change }) {
   const { t } = useTranslation('schedules');
   const { formatDate, formatTime, getToday } = useFormat();
   const { formatAction } = useScheduleFormat();
-  const isToday = formatDate(change.at, 'yyyy-MM-dd') === getToday();
-  const when = t(isToday ? 'next.today' : 'next.later', {
+  const keysByDate = { [getToday()]: 'next.today', [addDuration(getToday(), { days: 1 })]: 'next.tomorrow' };
+  const when = t(keysByDate[formatDate(change.at, 'yyyy-MM-dd')] ?? 'next.later', {
     date: formatDate(change.at, 'EEE d MMM'),
     time: formatTime(change.at),
   });

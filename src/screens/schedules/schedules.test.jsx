@@ -43,6 +43,12 @@ test('shows the next change', async () => {
   expect(await screen.findByText('Next: turns on at 22:00')).toBeVisible();
 });
 
+test("calls a change after the home's midnight tomorrow", async () => {
+  await renderSchedules({ nextChanges: [{ at: '2027-01-18T23:30:00Z', isEnd: false, action: 'on' }] });
+
+  expect(await screen.findByText('Next: turns on tomorrow at 00:30')).toBeVisible();
+});
+
 test('shows a failed run', async () => {
   await renderSchedules({ failedRuns: [{ at: '2027-01-11T21:00:00Z', errorCode: 'device_offline' }] });
 
