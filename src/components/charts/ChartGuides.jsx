@@ -2,8 +2,8 @@
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { Text } from '@/components/ui';
-import { FONTS, SPACING } from '@/constants/theme';
+import { Row, Text } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import { createStyles, useTheme } from '@/context/ThemeContext';
 
 /** The space that `CategoryAxis` needs below the plot. */
@@ -60,19 +60,35 @@ export function CategoryAxis({ bars, selectedKey }) {
   );
 }
 
-/** A labelled dashed line, `offset` points above the baseline. */
-export function ThresholdLine({ label, offset }) {
+function DashedLine({ width }) {
   const { colors } = useTheme();
+  return (
+    <Svg width={width} height={2}>
+      <Line x1={0} x2="100%" y1={1} y2={1} stroke={colors.text} strokeWidth={1.25} strokeDasharray="4 4" />
+    </Svg>
+  );
+}
+
+/** A dashed line, `offset` points above the baseline. */
+export function ThresholdLine({ offset }) {
   const styles = useStyles();
   return (
     <View style={[styles.threshold, { bottom: offset - 1 }]}>
-      <Text variant="axis" style={styles.thresholdLabel}>
+      <DashedLine width="100%" />
+    </View>
+  );
+}
+
+/** Names `ThresholdLine` below the chart. A label on the line would cover the bars that exceed it. */
+export function ThresholdLegend({ label }) {
+  const styles = useStyles();
+  return (
+    <Row gap={SPACING.sm} style={styles.thresholdLegend}>
+      <DashedLine width={20} />
+      <Text variant="caption" style={styles.thresholdLabel}>
         {label}
       </Text>
-      <Svg width="100%" height={2}>
-        <Line x1={0} x2="100%" y1={1} y2={1} stroke={colors.text} strokeWidth={1.25} strokeDasharray="4 4" />
-      </Svg>
-    </View>
+    </Row>
   );
 }
 
@@ -92,12 +108,7 @@ const useStyles = createStyles((colors) => ({
     marginTop: 6,
     marginLeft: -CATEGORY_LABEL_WIDTH / 2,
   },
-  threshold: { position: 'absolute', left: 0, right: 0, gap: 1, pointerEvents: 'none' },
-  thresholdLabel: {
-    alignSelf: 'flex-start',
-    paddingHorizontal: SPACING.xs,
-    borderRadius: SPACING.xs,
-    backgroundColor: colors.card,
-    fontFamily: FONTS.semibold,
-  },
+  threshold: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  thresholdLegend: { marginTop: 10 },
+  thresholdLabel: { flex: 1 },
 }));

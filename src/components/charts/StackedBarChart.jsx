@@ -9,7 +9,14 @@ import { useFormat } from '@/hooks/useFormat';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 import { BarLayer } from './BarLayer';
-import { CATEGORY_AXIS_HEIGHT, CategoryAxis, GridLines, ThresholdLine, ValueAxis } from './ChartGuides';
+import {
+  CATEGORY_AXIS_HEIGHT,
+  CategoryAxis,
+  GridLines,
+  ThresholdLegend,
+  ThresholdLine,
+  ValueAxis,
+} from './ChartGuides';
 import { buildTicks, sumValues } from './chartScale';
 import { SelectionLabel } from './SelectionLabel';
 
@@ -108,11 +115,12 @@ export function StackedBarChart({
               selectedKey={selectedBar?.key}
             />
           )}
-          {threshold && <ThresholdLine label={threshold.label} offset={(threshold.value / maxValue) * height} />}
+          {threshold && <ThresholdLine offset={(threshold.value / maxValue) * height} />}
           <CategoryAxis bars={bars} selectedKey={selectedKey} />
           {bars.map(renderColumn)}
         </View>
       </Row>
+      {threshold && <ThresholdLegend label={threshold.label} />}
     </View>
   );
 }

@@ -22,7 +22,11 @@ function BandRow({ band, kWh, costEur, sharePct }) {
         iconColor={color}
         title={t(`bands.${band}`)}
         subtitle={`${formatKWh(kWh, 2)} · ${formatPercent(sharePct / 100)}`}
-        right={<Text variant="value">{formatEuros(costEur)}</Text>}
+        badge={
+          <Text variant="heading" style={styles.bandCost}>
+            {formatEuros(costEur)}
+          </Text>
+        }
       />
     </View>
   );
@@ -78,6 +82,7 @@ export function BillCard({ consumption: { totals, period }, style }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
+  bandCost: { marginLeft: 'auto' },
   amounts: { gap: SPACING.sm, marginTop: SPACING.md },
   amountLabel: { flex: 1 },
 });

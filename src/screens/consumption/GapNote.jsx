@@ -50,10 +50,18 @@ export function GapNote({ consumption: { items, totals, period }, readingRange, 
     return isIncomplete && t('gaps.untilDate', { date: formatDate(lastDate, 'd MMMM') });
   }
 
+  function describeLimits() {
+    const [start, end] = [describeStart(), describeEnd()];
+    if (period.kind === 'day' || !start || !end) return [start, end];
+    return [
+      t('gaps.betweenDates', { firstDate: formatDate(firstDate, 'd MMMM'), lastDate: formatDate(lastDate, 'd MMMM') }),
+    ];
+  }
+
   function listSentences() {
     if (!hasReadings(totals)) return [t('gaps.wholePeriod')];
     if (!items.some(hasReadings)) return [t('gaps.dailyTotalOnly')];
-    const sentences = [describeGaps(), describeStart(), describeEnd()].filter(Boolean);
+    const sentences = [describeGaps(), ...describeLimits()].filter(Boolean);
     // The item in progress is always a few minutes short.
     const finishedItems = containsDate(period, getToday()) ? items.slice(0, lastIndex) : items;
     if (sentences.length > 0 || finishedItems.every((item) => item.coverageRatio >= 1)) return sentences;
