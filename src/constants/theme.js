@@ -32,6 +32,7 @@ export const LIGHT_COLORS = {
   peakSoft: '#FFD7A1',
   offpeak: '#6C5CE7',
   offpeakSoft: '#D9D4FA',
+  energy: '#2F7DF6',
   inverse: '#14201B',
   scrim: '#14201B80',
   shadow: '#14201B0F',
@@ -59,6 +60,7 @@ export const DARK_COLORS = {
   peakSoft: '#6E552B',
   offpeak: '#9C90FF',
   offpeakSoft: '#434568',
+  energy: '#6FB1FF',
   inverse: '#36443E',
   scrim: '#000000A6',
   shadow: '#00000000',
@@ -79,10 +81,11 @@ export const FONTS = {
   semibold: 'Inter_600SemiBold',
 };
 
+// iOS clips the accent of a Poppins capital below a line height of 1.33 em. `display` holds digits only.
 export const TEXT_STYLES = {
   display: { fontFamily: FONTS.display, fontSize: 46, lineHeight: 56, letterSpacing: -1.2 },
-  figure: { fontFamily: FONTS.display, fontSize: 30, lineHeight: 37, letterSpacing: -0.6 },
-  title: { fontFamily: FONTS.display, fontSize: 26, lineHeight: 33, letterSpacing: -0.4 },
+  figure: { fontFamily: FONTS.display, fontSize: 30, lineHeight: 40, letterSpacing: -0.6 },
+  title: { fontFamily: FONTS.display, fontSize: 26, lineHeight: 35, letterSpacing: -0.4 },
   value: { fontFamily: FONTS.heading, fontSize: 19, lineHeight: 26 },
   heading: { fontFamily: FONTS.heading, fontSize: 17, lineHeight: 24 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21 },

@@ -1,9 +1,9 @@
 import { DARK_COLORS, LIGHT_COLORS } from './theme';
 
-const SURFACES = ['background', 'card', 'field', 'tintGreen', 'tintBlue', 'tintYellow', 'tintPink'];
+const SURFACES = ['background', 'card', 'field', 'tintGreen', 'tintBlue', 'tintYellow', 'tintPurple', 'tintPink'];
 const SURFACES_BY_TEXT_COLOR = {
-  text: [...SURFACES, 'tintPurple', 'track', 'raised'],
-  textSecondary: [...SURFACES, 'tintPurple', 'track'],
+  text: [...SURFACES, 'track', 'raised'],
+  textSecondary: [...SURFACES, 'track'],
   link: SURFACES,
   error: SURFACES,
   onBrand: ['brand'],
@@ -11,6 +11,8 @@ const SURFACES_BY_TEXT_COLOR = {
   onHeaderSecondary: ['header'],
   onInverse: ['inverse', 'onBrand'],
   brand: ['inverse'],
+  // The label of a destructive button.
+  card: ['error'],
 };
 
 /** Returns the relative luminance that WCAG 2 defines. */
@@ -31,4 +33,8 @@ describe.each(Object.entries({ light: LIGHT_COLORS, dark: DARK_COLORS }))('%s th
   test.each(Object.entries(SURFACES_BY_TEXT_COLOR))('%s has a contrast of 4.5:1 on its surfaces', (color, surfaces) => {
     expect(surfaces.filter((surface) => computeContrastRatio(colors[color], colors[surface]) < 4.5)).toEqual([]);
   });
+});
+
+test("the dark Dashboard's yellow figure has a contrast of 4.5:1", () => {
+  expect(computeContrastRatio(DARK_COLORS.brand, DARK_COLORS.card)).toBeGreaterThanOrEqual(4.5);
 });

@@ -32,3 +32,13 @@ test('selects English when the phone has no supported language', () => {
 test('gives an unknown error code the general message', () => {
   expect(translateError({ code: 'added_in_a_later_version' })).toBe('Something went wrong. Please try again.');
 });
+
+test('words an unknown 404 as a missing record', () => {
+  expect(translateError({ code: 'alert_not_found', status: 404 })).toBe('This no longer exists.');
+});
+
+test('no French line can start with a punctuation mark', () => {
+  const breakableTexts = listEntries({ ...fr }).filter(([, text]) => / [?!:;%»]|« /.test(text));
+
+  expect(breakableTexts).toEqual([]);
+});

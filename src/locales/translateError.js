@@ -3,7 +3,8 @@ import { i18n, NAMESPACES } from './i18n';
 
 /** @param {{ code?: string, details?: object } | null} error */
 export function translateError(error) {
-  return i18n.t([`errors.${error?.code}`, 'errors.unexpected'], { ns: NAMESPACES, replace: error?.details });
+  const fallbackKey = error?.status === 404 ? 'errors.not_found' : 'errors.unexpected';
+  return i18n.t([`errors.${error?.code}`, fallbackKey], { ns: NAMESPACES, replace: error?.details });
 }
 
 /** Returns the message for `code` at the form field `fieldName`. A nested field is looked up by its last segment. */

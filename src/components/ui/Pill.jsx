@@ -12,7 +12,7 @@ export function Pill({ label, icon, tint = 'tintGreen', color = 'text', style })
   const { colors } = useTheme();
   return (
     <Row style={[styles.shrink, style]}>
-      <Row gap={SPACING.xs} style={[styles.pill, styles.shrink, { backgroundColor: colors[tint] }]}>
+      <Row gap={6} style={[styles.pill, styles.shrink, { backgroundColor: colors[tint] }]}>
         {icon && <Icon name={icon} size={14} color={color} />}
         <Text variant="captionStrong" color={color} style={styles.shrink}>
           {label}

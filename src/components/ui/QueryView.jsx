@@ -6,7 +6,9 @@ import { RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { translateError } from '@/locales/translateError';
 
+import { Banner } from './Banner';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -47,10 +49,17 @@ export function StaleDataBanner({ query }) {
 
 /**
  * Calls `children` with the data of `query`, or shows `skeleton` or the error while there is none.
+ * `sectionTitle` marks a secondary part of a screen, whose error is a banner with that title.
  * @param {{ query: import('@tanstack/react-query').UseQueryResult, skeleton?: React.ReactNode, hasBanner?: boolean,
- *   children: (data: unknown) => React.ReactNode }} props
+ *   sectionTitle?: string, children: (data: unknown) => React.ReactNode }} props
  */
-export function QueryView({ query, skeleton = <SkeletonCard height={220} />, hasBanner = true, children }) {
+export function QueryView({
+  query,
+  skeleton = <SkeletonCard height={220} />,
+  hasBanner = true,
+  sectionTitle,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -60,6 +69,17 @@ export function QueryView({ query, skeleton = <SkeletonCard height={220} />, has
         {hasBanner && <StaleDataBanner query={query} />}
         {children(query.data)}
       </>
+    );
+  }
+  if (query.isError && sectionTitle) {
+    return (
+      <Banner
+        tone="error"
+        title={sectionTitle}
+        message={translateError(query.error)}
+        actionLabel={t('actions.retry')}
+        onAction={query.refetch}
+      />
     );
   }
   if (query.isError) return <ErrorView error={query.error} onRetry={query.refetch} />;

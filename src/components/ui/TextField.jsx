@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
 import { FONTS, MAX_FONT_SCALE } from '@/constants/theme';
@@ -22,6 +23,7 @@ export function TextField({
   style,
   ...inputProps
 }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -39,6 +41,7 @@ export function TextField({
           accessibilityHint={error ?? unit}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
+          inputAccessoryViewButtonLabel={t('actions.done')}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={styles.input}

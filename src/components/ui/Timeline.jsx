@@ -4,10 +4,9 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { MINUTES_PER_DAY, splitAtMidnight } from '@/utils/timeOfDay';
 
+import { HourAxis } from './HourAxis';
 import { Row } from './Row';
 import { Text } from './Text';
-
-const AXIS_LABELS = ['00', '06', '12', '18', '24'];
 
 const convertToPercentage = (minuteCount) => `${(minuteCount / MINUTES_PER_DAY) * 100}%`;
 
@@ -53,15 +52,7 @@ export function Timeline({
           ))}
         </View>
       </Row>
-      {hasAxis && (
-        <Row aria-hidden justify="space-between" style={Boolean(label) && { marginLeft: labelWidth }}>
-          {AXIS_LABELS.map((hour) => (
-            <Text key={hour} variant="axis" color="textSecondary">
-              {hour}
-            </Text>
-          ))}
-        </Row>
-      )}
+      {hasAxis && <HourAxis style={Boolean(label) && { marginLeft: labelWidth }} />}
     </View>
   );
 }

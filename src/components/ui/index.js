@@ -3,8 +3,8 @@ export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card, Divider, LinkCard, ListCard } from './Card';
 export { Checkbox } from './Checkbox';
-export { DateField, TimeField } from './DateTimeFields';
-export { Field, FieldError, FieldRow, InputBox } from './Field';
+export { DateField } from './DateTimeFields';
+export { Field, FieldError, FieldRow } from './Field';
 export { FocusedStatusBar } from './FocusedStatusBar';
 export {
   FormCheckbox,
@@ -19,6 +19,7 @@ export {
 export { FormDecimalField, FormPasswordField, FormTextField } from './FormTextFields';
 export { BackButton, ScreenHeader, SectionHeader, TabHeader } from './Headers';
 export { Hero } from './Hero';
+export { HourAxis } from './HourAxis';
 export { HouseIllustration } from './HouseIllustration';
 export { Icon } from './Icon';
 export { IconBadge } from './IconBadge';
@@ -33,11 +34,10 @@ export { Screen } from './Screen';
 export { SegmentedControl } from './SegmentedControl';
 export { BottomSheet, ConfirmSheet, DiscardGuard } from './Sheets';
 export { Skeleton, SkeletonCard } from './Skeleton';
-export { EmptyView, ErrorView } from './StateViews';
+export { EmptyView } from './StateViews';
 export { Stepper } from './Stepper';
 export { Switch } from './Switch';
 export { Text } from './Text';
-export { TextField } from './TextField';
 export { Timeline } from './Timeline';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Row, Text } from '@/components/ui';
+import { HourAxis, Row, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
@@ -12,9 +12,8 @@ import { formatTimeOfDay, WEEKDAYS } from '@/utils/timeOfDay';
 
 const CELL_GAP = 2;
 const LABEL_WIDTH = 34;
-const HOUR_LABELS = ['00', '06', '12', '18', '24'];
 const LEVELS = Array.from({ length: LEVEL_COUNT }, (_, level) => level);
-const MIN_OPACITY = 0.06;
+const MIN_OPACITY = 0.1;
 
 function Cell({ level }) {
   const styles = useStyles();
@@ -57,13 +56,7 @@ export function HeatMap({ rows }) {
       {WEEKDAYS.map((weekday, index) => (
         <WeekdayRow key={weekday} weekday={weekday} hourlyKWh={rows[index]} maxKWh={maxKWh} />
       ))}
-      <Row aria-hidden justify="space-between" style={styles.hourAxis}>
-        {HOUR_LABELS.map((label) => (
-          <Text key={label} variant="axis" color="textSecondary">
-            {label}
-          </Text>
-        ))}
-      </Row>
+      <HourAxis style={styles.hourAxis} />
       <Row aria-hidden gap={SPACING.sm} justify="flex-end" style={styles.legend}>
         <Text variant="axis" color="textSecondary">
           {formatNumber(0)}
@@ -86,7 +79,7 @@ const useStyles = createStyles((colors) => ({
   weekday: { width: LABEL_WIDTH },
   cells: { flex: 1, height: 18 },
   cell: { flex: 1, borderRadius: 3 },
-  measured: { backgroundColor: colors.link },
+  measured: { backgroundColor: colors.energy },
   // An outline takes no space, so a gap is as wide as the other cells.
   gap: { outlineWidth: 1, outlineOffset: -1, outlineStyle: 'dashed', outlineColor: colors.muted },
   hourAxis: { marginLeft: LABEL_WIDTH, marginTop: SPACING.xs },

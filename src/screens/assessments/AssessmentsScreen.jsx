@@ -11,7 +11,12 @@ import { capitalize } from '@/utils/text';
 
 import { useAssessmentOutcome } from './useAssessmentOutcome';
 
+const SEASON_ICONS = ['snow-outline', 'flower-outline', 'sunny-outline', 'leaf-outline'];
+
 const getYear = ({ month }) => month.slice(0, 4);
+
+/** Winter is December to February. */
+const getSeasonIcon = ({ month }) => SEASON_ICONS[Math.floor((Number(month.slice(5)) % 12) / 3)];
 
 function AssessmentRow({ assessment }) {
   const navigation = useNavigation();
@@ -24,7 +29,7 @@ function AssessmentRow({ assessment }) {
   );
   return (
     <ListRow
-      icon={outcome?.icon ?? 'calendar-clear-outline'}
+      icon={outcome?.icon ?? getSeasonIcon(assessment)}
       iconTint={outcome?.tint ?? 'tintBlue'}
       title={capitalize(formatDate(assessment.month, 'MMMM'))}
       badge={total}

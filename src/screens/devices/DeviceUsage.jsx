@@ -54,13 +54,13 @@ function UsageChart({ days, color }) {
   );
 }
 
-function UsageCard({ usage, isProduction }) {
+function UsageCard({ title, usage, isProduction }) {
   const { t } = useTranslation('devices');
   const hasReadings = [usage.monthToDate, ...usage.days].some(({ kWh }) => kWh !== null);
   return (
     <Card>
       <Text role="heading" variant="heading">
-        {t(isProduction ? 'usage.productionTitle' : 'usage.title')}
+        {title}
       </Text>
       {hasReadings ? (
         <>
@@ -68,7 +68,7 @@ function UsageCard({ usage, isProduction }) {
             <UsageTotal label={t('usage.today')} usage={usage.today} />
             <UsageTotal label={t('usage.monthToDate')} usage={usage.monthToDate} />
           </FieldRow>
-          <UsageChart days={usage.days} color={isProduction ? 'positive' : 'textSecondary'} />
+          <UsageChart days={usage.days} color={isProduction ? 'positive' : 'energy'} />
         </>
       ) : (
         <Text color="textSecondary">{t('usage.empty')}</Text>
@@ -100,9 +100,11 @@ export function DeviceUsage({ device }) {
       />
     );
   }
+  const isProduction = device.type === 'solar';
+  const title = t(isProduction ? 'usage.productionTitle' : 'usage.title');
   return (
-    <QueryView query={query} hasBanner={false}>
-      {(usage) => <UsageCard usage={usage} isProduction={device.type === 'solar'} />}
+    <QueryView query={query} hasBanner={false} sectionTitle={title}>
+      {(usage) => <UsageCard title={title} usage={usage} isProduction={isProduction} />}
     </QueryView>
   );
 }

@@ -87,11 +87,12 @@ function RangeList({ ranges, onRemove }) {
 
 /** Renders nothing for a home without imported readings. */
 export function ImportedRanges() {
+  const { t } = useTranslation('meter');
   const query = useImportedRanges();
   const [selectedRange, setSelectedRange] = useState(null);
   return (
     <>
-      <QueryView query={query} skeleton={<SkeletonCard height={72} />}>
+      <QueryView query={query} sectionTitle={t('ranges.title')} skeleton={<SkeletonCard height={72} />}>
         {({ items }) => items.length > 0 && <RangeList ranges={items} onRemove={setSelectedRange} />}
       </QueryView>
       {selectedRange && <RemovalSheet range={selectedRange} onClose={() => setSelectedRange(null)} />}

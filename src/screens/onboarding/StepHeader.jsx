@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BackButton, Row, Text } from '@/components/ui';
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 
 const STEP_ROUTE_NAMES = ['HomeStep', 'TariffStep', 'MeterStep'];
@@ -35,8 +35,9 @@ export function StepHeader({ step, onBack }) {
 
 /** The question of a step and the reason for it. */
 export function StepTitle({ title, subtitle }) {
+  const styles = useStyles();
   return (
-    <View>
+    <View style={styles.title}>
       <Text role="heading" variant="title">
         {title}
       </Text>
@@ -46,6 +47,7 @@ export function StepTitle({ title, subtitle }) {
 }
 
 const useStyles = createStyles((colors) => ({
+  title: { gap: 2, marginBottom: SPACING.xs },
   progress: { flex: 1 },
   segment: { flex: 1, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.track },
   completedSegment: { backgroundColor: colors.text },

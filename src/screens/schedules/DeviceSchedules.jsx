@@ -73,9 +73,10 @@ function SchedulesCard({ device, schedules, nextChange }) {
 
 /** Shows the week, next change and schedules of `device`, and opens their editor. */
 export function DeviceSchedules({ device }) {
+  const { t } = useTranslation('schedules');
   const query = useSchedules(device.id);
   return (
-    <QueryView query={query} hasBanner={false}>
+    <QueryView query={query} hasBanner={false} sectionTitle={t('title')}>
       {({ items, nextChanges }) => <SchedulesCard device={device} schedules={items} nextChange={nextChanges[0]} />}
     </QueryView>
   );
