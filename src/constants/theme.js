@@ -26,7 +26,7 @@ export const LIGHT_COLORS = {
   muted: '#ADB5B0',
   text: '#14201B',
   textSecondary: '#5C6862',
-  link: '#00795C',
+  link: '#007558',
   error: '#C9271C',
   peak: '#FF9500',
   peakSoft: '#FFD7A1',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -54,9 +55,10 @@ export function ScreenHeader({ title, right, onBack, tone = 'default' }) {
 
 /** The large title of a tab's first screen. `right` moves below it when both do not fit. */
 export function TabHeader({ title, right }) {
+const isNarrowScreen = useIsNarrowScreen();
   return (
     <Row gap={SPACING.sm} justify="space-between" wrap style={styles.tabHeader}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" style={isNarrowScreen && styles.narrowTabTitle}>
         {title}
       </Text>
       {right}
@@ -84,7 +86,8 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   right: { minWidth: TOUCH_TARGET, alignItems: 'flex-end' },
   tabHeader: { minHeight: TOUCH_TARGET, alignContent: 'center' },
-  sectionHeader: { paddingHorizontal: SPACING.xs },
+  narrowTabTitle: { fontSize: 23 },
+sectionHeader: { paddingHorizontal: SPACING.xs },
   // Keeps the link's 44-point target without making the row taller than its heading.
   sectionAction: { marginVertical: -10 },
 });

@@ -1,17 +1,14 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 /** While `isActive`, asks before the user leaves the only screen that shows a connection's password. */
 export function PasswordGuard({ isActive }) {
   const { t } = useTranslation('connections');
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
-
-  if (!blockedAction) return null;
+  const guard = useLeaveGuard(isActive);
+if (!guard.isAsking) return null;
   return (
     <ConfirmSheet
       isVisible
@@ -19,8 +16,8 @@ export function PasswordGuard({ isActive }) {
       message={t('leave.message')}
       confirmLabel={t('leave.confirm')}
       cancelLabel={t('leave.cancel')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(null)}
+      onConfirm={guard.leaveScreen}
+      onClose={guard.cancelLeaving}
     />
   );
 }

@@ -4,10 +4,14 @@ import { StyleSheet } from 'react-native';
 import { BottomSheet, Icon, Text, Touchable } from '@/components/ui';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePeriodName } from '@/hooks/usePeriodName';
 
 import { PagerRow } from './PagerRow';
 import { PeriodPicker } from './PeriodPicker';
+
+// On a narrow screen, a longer name does not fit on one line beside the icon.
+const MAX_NAME_LENGTH = 20;
 
 /**
  * The period's name between its arrows. Pressing the name opens the picker.
@@ -18,6 +22,7 @@ export function PeriodHeader({ period, date, readingRange, showPeriod, showPrevi
   const { formatPeriod } = usePeriodName();
   const picker = useDisclosure();
   const name = formatPeriod(period);
+const isCompact = useIsNarrowScreen() && name.length > MAX_NAME_LENGTH;
 
   function selectPeriod(kind, selectedDate) {
     picker.close();
@@ -34,8 +39,8 @@ export function PeriodHeader({ period, date, readingRange, showPeriod, showPrevi
         style={styles.row}
       >
         <Touchable aria-label={t('period.choose', { name })} onPress={picker.open} style={styles.nameButton}>
-          <Icon name="calendar-clear-outline" size={16} color="textSecondary" />
-          <Text variant="strong" align="center" style={styles.name}>
+          {!isCompact && <Icon name="calendar-clear-outline" size={16} color="textSecondary" />}
+<Text variant={isCompact ? 'captionStrong' : 'strong'} align="center" style={styles.name}>
             {name}
           </Text>
         </Touchable>

@@ -131,5 +131,5 @@ test('formats the month in French', async () => {
   await renderDashboard({}, { language: 'fr' });
 
   expect(await screen.findByText('82,40 €')).toBeVisible();
-  expect(screen.getByText('Janvier, à ce jour')).toBeVisible();
+  expect(screen.getByText('Depuis le 1er janvier')).toBeVisible();
 });
