@@ -55,7 +55,7 @@ export function ScreenHeader({ title, right, onBack, tone = 'default' }) {
 
 /** The large title of a tab's first screen. `right` moves below it when both do not fit. */
 export function TabHeader({ title, right }) {
-const isNarrowScreen = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Row gap={SPACING.sm} justify="space-between" wrap style={styles.tabHeader}>
       <Text role="heading" variant="title" style={isNarrowScreen && styles.narrowTabTitle}>
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   right: { minWidth: TOUCH_TARGET, alignItems: 'flex-end' },
   tabHeader: { minHeight: TOUCH_TARGET, alignContent: 'center' },
   narrowTabTitle: { fontSize: 23 },
-sectionHeader: { paddingHorizontal: SPACING.xs },
+  sectionHeader: { paddingHorizontal: SPACING.xs },
   // Keeps the link's 44-point target without making the row taller than its heading.
   sectionAction: { marginVertical: -10 },
 });

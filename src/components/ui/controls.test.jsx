@@ -1,6 +1,5 @@
 import { fireEvent, render, renderAsync, screen, userEvent } from '@testing-library/react-native';
 
-
 import { Button, Stepper, Switch } from '.';
 
 test('a button ignores a second press while its action is pending', () => {
@@ -27,4 +26,3 @@ test('a stepper cannot pass its maximum', async () => {
 
   expect(screen.getByRole('button', { name: 'Increase Occupants' })).toBeDisabled();
 });
-

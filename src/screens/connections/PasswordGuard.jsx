@@ -1,4 +1,3 @@
-
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui';
@@ -8,7 +7,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 export function PasswordGuard({ isActive }) {
   const { t } = useTranslation('connections');
   const guard = useLeaveGuard(isActive);
-if (!guard.isAsking) return null;
+  if (!guard.isAsking) return null;
   return (
     <ConfirmSheet
       isVisible

@@ -22,7 +22,7 @@ export function PeriodHeader({ period, date, readingRange, showPeriod, showPrevi
   const { formatPeriod } = usePeriodName();
   const picker = useDisclosure();
   const name = formatPeriod(period);
-const isCompact = useIsNarrowScreen() && name.length > MAX_NAME_LENGTH;
+  const isCompact = useIsNarrowScreen() && name.length > MAX_NAME_LENGTH;
 
   function selectPeriod(kind, selectedDate) {
     picker.close();
@@ -40,7 +40,7 @@ const isCompact = useIsNarrowScreen() && name.length > MAX_NAME_LENGTH;
       >
         <Touchable aria-label={t('period.choose', { name })} onPress={picker.open} style={styles.nameButton}>
           {!isCompact && <Icon name="calendar-clear-outline" size={16} color="textSecondary" />}
-<Text variant={isCompact ? 'captionStrong' : 'strong'} align="center" style={styles.name}>
+          <Text variant={isCompact ? 'captionStrong' : 'strong'} align="center" style={styles.name}>
             {name}
           </Text>
         </Touchable>

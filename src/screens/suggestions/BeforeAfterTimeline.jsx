@@ -20,13 +20,16 @@ const colorByBand = (daySpans, offpeakSpans) => [
 ];
 
 /**
- * @param {{ timeline: import('@/api/schema').components['schemas']['SuggestionTimeline'], usesSolar: boolean }} props
+ * @param {{ timeline: import('@/api/schema').components['schemas']['SuggestionTimeline'], usesSolar: boolean,
+ *   isBattery: boolean }} props
  */
-export function BeforeAfterTimeline({ timeline: { current, proposed, offpeak }, usesSolar }) {
+export function BeforeAfterTimeline({ timeline: { current, proposed, offpeak }, usesSolar, isBattery }) {
   const { t } = useTranslation('suggestions');
   const { formatTimes } = useScheduleFormat();
   const hasOffpeak = offpeak.length > 0;
   const backgroundSpans = convertSpans(offpeak, 'offpeakSoft');
+  // A battery charges from the panels by day, so its current hours are not billed in their band.
+  const currentSpans = isBattery ? convertSpans(current, 'muted') : colorByBand(current, offpeak);
   const proposedSpans = usesSolar ? convertSpans(proposed, 'positive') : colorByBand(proposed, offpeak);
   const formatSpans = (daySpans) => convertSpans(daySpans).map(formatTimes).join(', ') || t('timeline.noHours');
 
@@ -36,7 +39,7 @@ export function BeforeAfterTimeline({ timeline: { current, proposed, offpeak }, 
         label={t('timeline.current')}
         labelWidth={LABEL_WIDTH}
         height={12}
-        spans={[...backgroundSpans, ...colorByBand(current, offpeak)]}
+        spans={[...backgroundSpans, ...currentSpans]}
         accessibilityLabel={t('timeline.currentHours', { times: formatSpans(current) })}
       />
       <Timeline
@@ -48,7 +51,11 @@ export function BeforeAfterTimeline({ timeline: { current, proposed, offpeak }, 
         accessibilityLabel={t('timeline.proposedHours', { times: formatSpans(proposed) })}
       />
       <Row aria-hidden wrap justify="center" style={styles.legend}>
-        <LegendItem color="peak" label={t(hasOffpeak ? 'consumption:bands.peak' : 'consumption:bands.base')} />
+        {isBattery ? (
+          <LegendItem color="muted" label={t('timeline.charging')} />
+        ) : (
+          <LegendItem color="peak" label={t(hasOffpeak ? 'consumption:bands.peak' : 'consumption:bands.base')} />
+        )}
         {hasOffpeak && <LegendItem color="offpeak" label={t('consumption:bands.offpeak')} />}
         {usesSolar && <LegendItem color="positive" label={t('timeline.solar')} />}
       </Row>

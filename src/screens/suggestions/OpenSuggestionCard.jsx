@@ -60,7 +60,7 @@ export function OpenSuggestionCard({ suggestion }) {
         {reason}
       </Text>
       {replacesScheduleId && <ReplacedSchedule deviceId={deviceId} scheduleId={replacesScheduleId} />}
-      <BeforeAfterTimeline timeline={timeline} usesSolar={usesSolar} />
+      <BeforeAfterTimeline timeline={timeline} usesSolar={usesSolar} isBattery={suggestion.deviceType === 'battery'} />
       <Row gap={10} wrap>
         <Button
           variant="outline"
