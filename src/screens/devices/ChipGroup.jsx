@@ -1,4 +1,6 @@
-import { Icon, Row, Text, Touchable } from '@/components/ui';
+import { View } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
@@ -40,27 +42,20 @@ export function ChipGroup({ options, value, onChange, label, disabled = false })
   }
 
   return (
-    <Row
-      role="radiogroup"
-      aria-label={label}
-      gap={0}
-      justify="space-between"
-      wrap
-      style={[styles.grid, disabled && styles.disabled]}
-    >
+    <View role="radiogroup" aria-label={label} style={[styles.grid, disabled && styles.disabled]}>
       {options.map(renderChip)}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  grid: { rowGap: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.sm },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     minHeight: TOUCH_TARGET,
-    paddingLeft: SPACING.md,
+    paddingLeft: 10,
     paddingRight: SPACING.xs,
     borderRadius: RADIUS.field,
     borderWidth: 1.5,

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDevice, RADIATOR, THERMOSTAT, WATER_HEATER } from '@/testing/fixtures/devices';
 import { fillFields, pressButton } from '@/testing/interactions';
-import { mockRoute } from '@/testing/mockApi';
+import { mockError, mockRoute } from '@/testing/mockApi';
 import { renderApp } from '@/testing/renderApp';
 
 test('sends only the last value of quick stepper taps', async () => {
@@ -94,4 +94,12 @@ test('explains a link to a device that no longer exists', async () => {
   await renderApp({ path: 'devices/unknown' });
 
   expect(await screen.findByText('This device is no longer in your home.')).toBeVisible();
+});
+
+test('names the section whose request failed', async () => {
+  mockError('get', '/schedules', 503, 'service_unavailable');
+
+  await renderApp({ path: 'devices/thermostat' });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^Schedules.*briefly unavailable/);
 });

@@ -32,6 +32,14 @@ describe('an open suggestion', () => {
     expect(screen.getByLabelText('New hours: 02:30–06:00')).toBeVisible();
   });
 
+  test('of a battery does not call its current hours peak', async () => {
+    await renderSuggestion({ deviceType: 'battery' });
+
+    expect(screen.getByText(/Peak|Usual charging/, { includeHiddenElements: true }).props.children).toBe(
+      'Usual charging',
+    );
+  });
+
   test('names the schedule that it replaces', async () => {
     const schedule = { id: 'old', deviceId: 'tank', days: [1], start: '22:00', end: '01:30', action: 'on' };
     mockRoute('get', '/schedules', { ...EMPTY_SCHEDULE_LIST, items: [schedule] });
