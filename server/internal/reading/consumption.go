@@ -43,6 +43,9 @@ func (s *Service) GetConsumption(
 		periods = loaded.groupDays(loaded.measuredDays, dates, granularity)
 	}
 	totals := loaded.sumRange(loaded.measuredDays, dates)
+	if totals.HasReadings() {
+		previousDates = getPreviousRange(dates, granularity, loaded.measuredDays[len(loaded.measuredDays)-1].Date)
+	}
 	return api.Consumption{
 		Items:     convertPeriods(periods),
 		Totals:    ConvertTotals(totals),

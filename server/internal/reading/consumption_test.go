@@ -122,6 +122,15 @@ func TestChangeComparesWithThePreviousPeriod(t *testing.T) {
 	assert.Equal(t, new(-6), user.GetConsumption("2027-01-04", "2027-01-11", "day").ChangePct)
 }
 
+func TestChangeOfYearWhoseReadingsStopComparesTheSameMonths(t *testing.T) {
+	_, user := startHome(t,
+		apitest.NewConstantBatch("2025-01-01", "2025-08-01", "1"),
+		apitest.NewConstantBatch("2025-08-01", "2026-01-01", "3"),
+		apitest.NewConstantBatch("2026-01-01", "2026-08-01", "1.1"))
+
+	assert.Equal(t, new(10), user.GetConsumption("2026-01-01", "2027-01-01", "month").ChangePct)
+}
+
 func TestRangeMustBeOrderedAndBounded(t *testing.T) {
 	_, user := startHome(t)
 

@@ -140,17 +140,16 @@ func (a accrual) groupHours(days []meterDay, dates calendar.Range) []Period {
 func isWholeMonths(dates calendar.Range) bool { return dates.From.Day() == 1 && dates.To.Day() == 1 }
 
 // getPreviousRange returns the period before dates: as many months if dates is whole months, else as
-// many days. While dates is in progress, it is cut to the bars that have started, so that January
-// is not compared with a whole year.
-func getPreviousRange(dates calendar.Range, granularity Granularity, today calendar.Date) calendar.Range {
-	startedEnd := min(granularity.getNextStart(today), dates.To)
+// many days. It is cut to the bars up to the one of lastDate, so that January is not compared with a whole year.
+func getPreviousRange(dates calendar.Range, granularity Granularity, lastDate calendar.Date) calendar.Range {
+	comparedEnd := min(granularity.getNextStart(lastDate), dates.To)
 	if !isWholeMonths(dates) {
-		return calendar.Range{From: dates.From.AddDays(-dates.DayCount()), To: startedEnd.AddDays(-dates.DayCount())}
+		return calendar.Range{From: dates.From.AddDays(-dates.DayCount()), To: comparedEnd.AddDays(-dates.DayCount())}
 	}
 	monthCount := dates.To.Month() - dates.From.Month()
 	return calendar.Range{
 		From: (dates.From.Month() - monthCount).FirstDate(),
-		To:   min((startedEnd.Month() - monthCount).FirstDate().AddDays(startedEnd.Day()-1), dates.From),
+		To:   min((comparedEnd.Month() - monthCount).FirstDate().AddDays(comparedEnd.Day()-1), dates.From),
 	}
 }
 
