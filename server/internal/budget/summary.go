@@ -1,11 +1,6 @@
 package budget
 
 import (
-	"context"
-	"fmt"
-
-	"github.com/google/uuid"
-
 	"voltine/server/api"
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/database"
@@ -26,24 +21,18 @@ type Summary struct {
 	UnreadAlertCount int
 }
 
-// LoadSummary returns the current month's summary. days covers forecast.GetInputRange(today).
-func LoadSummary(
-	ctx context.Context, queries *database.Queries, homeID uuid.UUID,
-	today calendar.Date, tariffs tariff.History, days []reading.Day,
-) (Summary, error) {
-	fitRange := forecast.GetFitRange(today.Month())
-	row, err := queries.GetBudgetSummary(ctx, database.GetBudgetSummaryParams{
-		HomeID: homeID, Today: today, FitFrom: fitRange.From, FitTo: fitRange.To,
-	})
-	if err != nil {
-		return Summary{}, fmt.Errorf("get budget summary of home %s: %w", homeID, err)
-	}
+// BuildSummary returns the current month's summary.
+// row covers forecast.GetFitRange(today.Month()), and days covers forecast.GetInputRange(today).
+func BuildSummary(
+	row database.GetBudgetSummaryRow, alerts []database.Alert, today calendar.Date, tariffs tariff.History, days []reading.Day,
+) Summary {
 	var budget *money.Amount
 	if !row.BudgetEur.IsZero() {
 		budget = new(money.FromEuros(row.BudgetEur))
 	}
 	summary := Summary{
 		Progress:         NewProgress(budget, reading.SumDays(days, today.Month().Range()).Bill().Total),
+		ActiveAlerts:     convertActiveAlerts(alerts, today),
 		UnreadAlertCount: row.UnreadAlertCount,
 	}
 
@@ -57,8 +46,7 @@ func LoadSummary(
 	if predicted, found := forecast.PredictMonth(input); found {
 		summary.Forecast = convertForecast(predicted, budget)
 	}
-	summary.ActiveAlerts, err = listActiveAlerts(ctx, queries, homeID, today)
-	return summary, err
+	return summary
 }
 
 func convertForecast(predicted forecast.Forecast, budget *money.Amount) *api.Forecast {
@@ -81,18 +69,12 @@ func convertForecast(predicted forecast.Forecast, budget *money.Amount) *api.For
 	return converted
 }
 
-func listActiveAlerts(
-	ctx context.Context, queries *database.Queries, homeID uuid.UUID, today calendar.Date,
-) ([]api.Alert, error) {
-	rows, err := queries.ListUnexpiredAlerts(ctx, database.ListUnexpiredAlertsParams{HomeID: homeID, Today: today})
-	if err != nil {
-		return nil, fmt.Errorf("list unexpired alerts of home %s: %w", homeID, err)
-	}
+func convertActiveAlerts(rows []database.Alert, today calendar.Date) []api.Alert {
 	alerts := make([]api.Alert, 0, len(rows))
 	for _, row := range rows {
 		if alert := ConvertAlert(row, today); alert.Active {
 			alerts = append(alerts, alert)
 		}
 	}
-	return alerts, nil
+	return alerts
 }

@@ -108,16 +108,17 @@ func TestDashboardCountsUnreadAlerts(t *testing.T) {
 	assert.Equal(t, 1, f.getDashboard().UnreadAlertCount)
 }
 
-func BenchmarkLoadSummary(b *testing.B) {
+func BenchmarkBuildSummary(b *testing.B) {
 	f := newFixture(b)
 	f.SaveBudget("80")
 	f.server.SaveReadings(f.User, apitest.NewConstantBatch("2025-01-17", "2027-01-17", "1"))
 	today := f.Home.DateOf(apitest.StartTime)
 	overview, err := f.server.Readings.GetOverview(b.Context(), f.Home, forecast.GetInputRange(today))
 	require.NoError(b, err)
+	rows, err := f.server.Store.LoadDashboardRows(b.Context(), f.Home.ID, today, forecast.GetFitRange(today.Month()))
+	require.NoError(b, err)
 
 	for b.Loop() {
-		_, err := budget.LoadSummary(b.Context(), f.server.Store.Queries, f.Home.ID, today, overview.History, overview.Days)
-		require.NoError(b, err)
+		budget.BuildSummary(rows.Budget, rows.UnexpiredAlerts, today, overview.History, overview.Days)
 	}
 }

@@ -3,6 +3,7 @@ package dashboard
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/jonboulle/clockwork"
 
@@ -12,7 +13,6 @@ import (
 	"voltine/server/internal/device"
 	"voltine/server/internal/forecast"
 	"voltine/server/internal/home"
-	"voltine/server/internal/meter"
 	"voltine/server/internal/reading"
 	"voltine/server/internal/schedule"
 	"voltine/server/internal/suggestion"
@@ -32,44 +32,35 @@ func NewService(store *database.Store, clock clockwork.Clock, readings *reading.
 
 // GetDashboard returns the whole first screen.
 func (s *Service) GetDashboard(ctx context.Context, ref home.Ref) (api.Dashboard, error) {
-	screen := api.Dashboard{Today: ref.DateOf(s.clock.Now()), TimeZone: ref.Location.String()}
-	if err := s.addConsumption(ctx, ref, &screen); err != nil {
+	now := s.clock.Now()
+	today := ref.DateOf(now)
+	overview, err := s.readings.GetOverview(ctx, ref, forecast.GetInputRange(today))
+	if err != nil {
 		return api.Dashboard{}, err
 	}
-	if err := s.addDevices(ctx, ref, &screen); err != nil {
+	rows, err := s.store.LoadDashboardRows(ctx, ref.ID, today, forecast.GetFitRange(today.Month()))
+	if err != nil {
+		return api.Dashboard{}, fmt.Errorf("load dashboard rows of home %s: %w", ref.ID, err)
+	}
+	devices, err := device.DecodeDevices(rows.Devices)
+	if err != nil {
 		return api.Dashboard{}, err
 	}
-	return screen, nil
-}
 
-func (s *Service) addConsumption(ctx context.Context, ref home.Ref, screen *api.Dashboard) error {
-	overview, err := s.readings.GetOverview(ctx, ref, forecast.GetInputRange(screen.Today))
-	if err != nil {
-		return err
-	}
-	screen.MonthToDate = reading.ConvertTotals(reading.SumDays(overview.Days, screen.Today.Month().Range()))
-	screen.FirstReadingDate, screen.LatestDay = overview.FirstDate, overview.LatestDay
-
-	summary, err := budget.LoadSummary(ctx, s.store.Queries, ref.ID, screen.Today, overview.History, overview.Days)
-	if err != nil {
-		return err
-	}
-	screen.Budget, screen.Forecast = summary.Progress, summary.Forecast
-	screen.Alerts, screen.UnreadAlertCount = summary.ActiveAlerts, summary.UnreadAlertCount
-
-	screen.MeterLinkStatus, err = meter.GetLinkStatus(ctx, s.store.Queries, ref.ID)
-	return err
-}
-
-func (s *Service) addDevices(ctx context.Context, ref home.Ref, screen *api.Dashboard) error {
-	devices, err := device.List(ctx, s.store.Queries, ref.ID)
-	screen.Devices, screen.NextChanges = device.ConvertDevices(devices), []api.ScheduleChange{}
-	if err != nil || len(devices) == 0 {
-		return err
-	}
-	if screen.NextChanges, err = schedule.ListNextChanges(ctx, s.store.Queries, ref, s.clock.Now()); err != nil {
-		return err
-	}
-	screen.Suggestions, err = suggestion.GetSummary(ctx, s.store.Queries, ref.ID)
-	return err
+	summary := budget.BuildSummary(rows.Budget, rows.UnexpiredAlerts, today, overview.History, overview.Days)
+	return api.Dashboard{
+		Today:            today,
+		TimeZone:         ref.Location.String(),
+		MonthToDate:      reading.ConvertTotals(reading.SumDays(overview.Days, today.Month().Range())),
+		FirstReadingDate: overview.FirstDate,
+		LatestDay:        overview.LatestDay,
+		Budget:           summary.Progress,
+		Forecast:         summary.Forecast,
+		Alerts:           summary.ActiveAlerts,
+		UnreadAlertCount: summary.UnreadAlertCount,
+		MeterLinkStatus:  (*api.MeterLinkStatus)(rows.MeterLinkStatus),
+		Devices:          device.ConvertDevices(devices),
+		NextChanges:      schedule.ComputeNextChanges(schedule.ConvertRows(rows.Schedules...), now, ref.Location),
+		Suggestions:      suggestion.ConvertSummary(rows.Suggestions),
+	}, nil
 }

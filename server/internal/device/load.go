@@ -36,7 +36,7 @@ func List(ctx context.Context, queries *database.Queries, homeID uuid.UUID) ([]D
 	if err != nil {
 		return nil, fmt.Errorf("list devices of home %s: %w", homeID, err)
 	}
-	return decodeDevices(rows)
+	return DecodeDevices(rows)
 }
 
 func queryByIDs(ctx context.Context, queries *database.Queries, params database.ListDevicesByIDsParams) ([]Device, error) {
@@ -44,10 +44,11 @@ func queryByIDs(ctx context.Context, queries *database.Queries, params database.
 	if err != nil {
 		return nil, fmt.Errorf("list %d devices by id: %w", len(params.Ids), err)
 	}
-	return decodeDevices(rows)
+	return DecodeDevices(rows)
 }
 
-func decodeDevices[Row database.ListHomeDevicesRow | database.ListDevicesByIDsRow](rows []Row) ([]Device, error) {
+// DecodeDevices returns the devices of rows, in the same order.
+func DecodeDevices[Row database.ListHomeDevicesRow | database.ListDevicesByIDsRow](rows []Row) ([]Device, error) {
 	devices := make([]Device, len(rows))
 	for index := range rows {
 		row := database.ListHomeDevicesRow(rows[index])

@@ -14,18 +14,6 @@ import (
 	"voltine/server/internal/reading"
 )
 
-// GetLinkStatus returns the status of the home's link, or nil if it has none.
-func GetLinkStatus(ctx context.Context, queries *database.Queries, homeID uuid.UUID) (*api.MeterLinkStatus, error) {
-	status, err := queries.GetMeterLinkStatus(ctx, homeID)
-	if database.IsNotFound(err) {
-		return nil, nil
-	}
-	if err != nil {
-		return nil, fmt.Errorf("get meter link status of home %s: %w", homeID, err)
-	}
-	return new(api.MeterLinkStatus(status)), nil
-}
-
 // GetLink returns the home's link.
 func (s *Service) GetLink(ctx context.Context, ref home.Ref) (api.MeterLink, error) {
 	link, err := s.Store.GetMeterLink(ctx, ref.ID)

@@ -12,6 +12,14 @@ import (
 	"voltine/server/internal/meter"
 )
 
+func TestDashboardHasTheLinkStatus(t *testing.T) {
+	f := newLinkedFixture(t, newMeter())
+
+	actual := apitest.Decode[api.Dashboard](f.user.Get("/dashboard")).MeterLinkStatus
+
+	assert.Equal(t, new(api.MeterLinkStatusActive), actual)
+}
+
 func TestUnlinkKeepsTheReadingsAndStopsTheSync(t *testing.T) {
 	f := newSyncedFixture(t, newMeter())
 

@@ -54,7 +54,7 @@ func (s *Service) ListSchedules(ctx context.Context, owner home.Ref, deviceID *u
 	}
 
 	list := api.ScheduleList{
-		Items: []api.Schedule{}, NextChanges: computeNextChanges(schedules, now, owner.Location), FailedRuns: []api.FailedRun{},
+		Items: []api.Schedule{}, NextChanges: ComputeNextChanges(schedules, now, owner.Location), FailedRuns: []api.FailedRun{},
 	}
 	for _, schedule := range schedules {
 		list.Items = append(list.Items, convertSchedule(schedule))
@@ -69,15 +69,8 @@ func (s *Service) ListSchedules(ctx context.Context, owner home.Ref, deviceID *u
 	return list, nil
 }
 
-// ListNextChanges returns the next change of each of the home's devices that has one, from the earliest.
-func ListNextChanges(
-	ctx context.Context, queries *database.Queries, owner home.Ref, now time.Time,
-) ([]api.ScheduleChange, error) {
-	schedules, err := List(ctx, queries, owner.ID)
-	return computeNextChanges(schedules, now, owner.Location), err
-}
-
-func computeNextChanges(schedules []Schedule, now time.Time, location *time.Location) []api.ScheduleChange {
+// ComputeNextChanges returns the next change of each device of schedules that has one, from the earliest.
+func ComputeNextChanges(schedules []Schedule, now time.Time, location *time.Location) []api.ScheduleChange {
 	changes := []api.ScheduleChange{}
 	for _, deviceSchedules := range GroupByDevice(schedules) {
 		if change, found := findNextChange(deviceSchedules, now, location); found {

@@ -20,7 +20,7 @@ func List(ctx context.Context, queries *database.Queries, homeID uuid.UUID) ([]S
 	if err != nil {
 		return nil, fmt.Errorf("list schedules of home %s: %w", homeID, err)
 	}
-	return convertRows(rows...), nil
+	return ConvertRows(rows...), nil
 }
 
 // GroupByDevice returns schedules by device id, in their original order.
@@ -37,7 +37,7 @@ func listForDevices(ctx context.Context, queries *database.Queries, deviceIDs ..
 	if err != nil {
 		return nil, fmt.Errorf("list schedules of %d devices: %w", len(deviceIDs), err)
 	}
-	return convertRows(rows...), nil
+	return ConvertRows(rows...), nil
 }
 
 func getSchedule(ctx context.Context, queries *database.Queries, homeID, id uuid.UUID) (Schedule, error) {
@@ -48,7 +48,7 @@ func getSchedule(ctx context.Context, queries *database.Queries, homeID, id uuid
 	if err != nil {
 		return Schedule{}, fmt.Errorf("get schedule %s: %w", id, err)
 	}
-	return convertRows(row)[0], nil
+	return ConvertRows(row)[0], nil
 }
 
 func upsertSchedule(ctx context.Context, queries *database.Queries, homeID uuid.UUID, schedule Schedule) error {
@@ -71,7 +71,8 @@ func upsertSchedule(ctx context.Context, queries *database.Queries, homeID uuid.
 	return nil
 }
 
-func convertRows(rows ...database.Schedule) []Schedule {
+// ConvertRows returns the schedules of rows, in the same order.
+func ConvertRows(rows ...database.Schedule) []Schedule {
 	schedules := make([]Schedule, len(rows))
 	for index, row := range rows {
 		schedules[index] = Schedule{

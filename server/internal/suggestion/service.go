@@ -31,13 +31,18 @@ func NewService(store *database.Store, clock clockwork.Clock, readings *reading.
 	return &Service{store: store, clock: clock, readings: readings, schedules: schedules}
 }
 
-// GetSummary returns the number of open suggestions and their total monthly saving.
-func GetSummary(ctx context.Context, queries *database.Queries, homeID uuid.UUID) (api.SuggestionSummary, error) {
+// getSummary returns the number of open suggestions and their total monthly saving.
+func getSummary(ctx context.Context, queries *database.Queries, homeID uuid.UUID) (api.SuggestionSummary, error) {
 	row, err := queries.SummarizeOpenSuggestions(ctx, homeID)
 	if err != nil {
 		return api.SuggestionSummary{}, fmt.Errorf("summarize suggestions of home %s: %w", homeID, err)
 	}
-	return api.SuggestionSummary{OpenCount: row.OpenCount, SavingEur: money.Amount(row.SavingPicoeuros).Euros()}, nil
+	return ConvertSummary(row), nil
+}
+
+// ConvertSummary returns the API model of row.
+func ConvertSummary(row database.SummarizeOpenSuggestionsRow) api.SuggestionSummary {
+	return api.SuggestionSummary{OpenCount: row.OpenCount, SavingEur: money.Amount(row.SavingPicoeuros).Euros()}
 }
 
 // List returns the home's open suggestions by saving, then the accepted and rejected ones from the newest.
@@ -65,7 +70,7 @@ func (s *Service) ListSuggestions(ctx context.Context, owner home.Ref, language 
 	}
 	isRejected := func(item api.Suggestion) bool { return item.Status == statusRejected }
 	list := api.SuggestionList{Items: slices.DeleteFunc(items, isRejected)}
-	if list.Summary, err = GetSummary(ctx, s.store.Queries, owner.ID); err != nil || list.Summary.OpenCount > 0 {
+	if list.Summary, err = getSummary(ctx, s.store.Queries, owner.ID); err != nil || list.Summary.OpenCount > 0 {
 		return list, err
 	}
 	input, err := s.loadCurrentInput(ctx, s.store.Queries, owner)

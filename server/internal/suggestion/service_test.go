@@ -30,6 +30,14 @@ func TestStoredReasonIsWordedInCurrentLocale(t *testing.T) {
 	assert.Equal(t, expected, f.getOpenSuggestion().Reason)
 }
 
+func TestDashboardHasTheSummary(t *testing.T) {
+	f, _ := newSuggestedFixture(t)
+
+	actual := apitest.Decode[api.Dashboard](f.user.Get("/dashboard")).Suggestions
+
+	assert.Equal(t, f.listSuggestions().Summary, actual)
+}
+
 func TestSummaryAddsOpenSuggestions(t *testing.T) {
 	f, _ := newSuggestedFixture(t)
 	f.device = f.gateway.AddDevice(relay)
