@@ -8,6 +8,8 @@ process.env.TZ = 'America/Los_Angeles';
 
 module.exports = {
   testTimeout: 60_000,
+  // Also makes Jest use a worker on a 2-core machine, where one process would otherwise hold every file's modules.
+  workerIdleMemoryLimit: '2GB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
