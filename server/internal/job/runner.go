@@ -54,6 +54,9 @@ func (r *Runner) Register(job Job) { r.jobs[job.Name] = job }
 // ListNames returns the names of the registered jobs, sorted.
 func (r *Runner) ListNames() []string { return slices.Sorted(maps.Keys(r.jobs)) }
 
+// GetJob returns the job registered under one of ListNames.
+func (r *Runner) GetJob(name string) Job { return r.jobs[name] }
+
 // Enqueue starts committed work before its next tick. A failure is only logged, because that tick finds the work.
 func (r *Runner) Enqueue(ctx context.Context, name string, id uuid.UUID) {
 	ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
