@@ -65,7 +65,7 @@ func (s *Simulator) listServices(meterRef string) []object {
 	services := []object{}
 	startDate, isShared := s.consentDates[meterRef]
 	for _, isExport := range []bool{false, true} {
-		if !isShared || (isExport && len(s.getMeter(meterRef).Exported) == 0) {
+		if !isShared || (isExport && !s.getMeter(meterRef).hasExport()) {
 			continue
 		}
 		for _, measurementType := range []string{"ENERGIE", "CDC"} {

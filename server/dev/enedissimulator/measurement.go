@@ -57,7 +57,7 @@ func (s *Simulator) buildMeasurementReply(resource resource, call Call) reply {
 		return newErrorReply(http.StatusBadRequest, "ADAM-ERR0125", "The period precedes the history limit.")
 	case call.Dates.From < meter.ActivationDate:
 		return newErrorReply(http.StatusBadRequest, "ADAM-ERR0123", "The period precedes the meter's last activation.")
-	case resource.isExport && len(meter.Exported) == 0:
+	case resource.isExport && !meter.hasExport():
 		return newErrorReply(http.StatusBadRequest, "ADAM-ERR0069", "The meter does not measure production.")
 	case resource.isCurve && meter.HasDailyTotalsOnly:
 		return newErrorReply(http.StatusBadRequest, "ADAM-ERR0191", "No access service for this data and period.")

@@ -20,6 +20,8 @@ type Meter struct {
 	// Imported and Exported are in ascending order. A day's total is the sum of its intervals.
 	Imported []reading.Interval `json:"-"`
 	Exported []reading.Interval `json:"-"`
+	// Household, if not nil, generates the intervals in place of Imported and Exported.
+	Household *loadcurve.Household `json:"-"`
 	// OffpeakHours has the form "HC (22H00-6H00)".
 	OffpeakHours string `json:"offpeakHours"`
 	// ActivationDate is the earliest date that a request may include.
@@ -30,8 +32,10 @@ type Meter struct {
 	NullCurveDates []calendar.Date `json:"nullCurveDates"`
 	// UnpublishedDates have neither a curve nor a total.
 	UnpublishedDates []calendar.Date `json:"unpublishedDates"`
+}
 
-	household *loadcurve.Household
+func (m Meter) hasExport() bool {
+	return len(m.Exported) > 0 || (m.Household != nil && m.Household.SolarPeakWatts > 0)
 }
 
 func (s *Simulator) getMeter(meterRef string) Meter {
@@ -41,7 +45,7 @@ func (s *Simulator) getMeter(meterRef string) Meter {
 	return Meter{
 		OffpeakHours:   "HC (22H30-6H30)",
 		ActivationDate: (s.getToday().Month() - generatedMonthCount).FirstDate(),
-		household:      new(loadcurve.NewHousehold(uint64(GetAuthorizationID(meterRef)))),
+		Household:      new(loadcurve.NewHousehold(uint64(GetAuthorizationID(meterRef)))),
 	}
 }
 
@@ -53,11 +57,12 @@ func (s *Simulator) listPublishedIntervals(meter Meter, isExport bool, dates cal
 	}
 	dates.To = min(dates.To, publishedUntil)
 
-	intervals := meter.Imported
+	direction, intervals := reading.DirectionImport, meter.Imported
 	if isExport {
-		intervals = meter.Exported
-	} else if meter.household != nil {
-		intervals = meter.household.GenerateIntervals(dates, now, calendar.Paris)
+		direction, intervals = reading.DirectionExport, meter.Exported
+	}
+	if meter.Household != nil {
+		intervals = meter.Household.GenerateCurve(direction, dates, now, calendar.Paris)
 	}
 	return slices.DeleteFunc(slices.Clone(intervals), func(interval reading.Interval) bool {
 		date := calendar.DateOf(interval.Start, calendar.Paris)
