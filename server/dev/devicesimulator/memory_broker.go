@@ -13,16 +13,17 @@ import (
 type MemoryBroker struct {
 	mutex           sync.Mutex
 	peersByUsername map[string]Peer
-	retainedByTopic map[string]gateway.Message
-	subscribers     map[*func(gateway.Message)]bool
+	// retainedMessages is keyed by username, then by topic.
+	retainedMessages map[string]map[string]gateway.Message
+	subscribers      map[*func(gateway.Message)]bool
 }
 
 // NewMemoryBroker returns a broker without connections.
 func NewMemoryBroker() *MemoryBroker {
 	return &MemoryBroker{
-		peersByUsername: map[string]Peer{},
-		retainedByTopic: map[string]gateway.Message{},
-		subscribers:     map[*func(gateway.Message)]bool{},
+		peersByUsername:  map[string]Peer{},
+		retainedMessages: map[string]map[string]gateway.Message{},
+		subscribers:      map[*func(gateway.Message)]bool{},
 	}
 }
 
@@ -36,8 +37,10 @@ func (b *MemoryBroker) Run(ctx context.Context) error {
 func (b *MemoryBroker) Subscribe(ctx context.Context, handle func(gateway.Message)) error {
 	b.mutex.Lock()
 	b.subscribers[&handle] = true
-	for _, topic := range slices.Sorted(maps.Keys(b.retainedByTopic)) {
-		handle(b.retainedByTopic[topic])
+	for _, messagesByTopic := range b.retainedMessages {
+		for _, topic := range slices.Sorted(maps.Keys(messagesByTopic)) {
+			handle(messagesByTopic[topic])
+		}
 	}
 	b.mutex.Unlock()
 
@@ -67,7 +70,7 @@ func (b *MemoryBroker) RevokeCredential(_ context.Context, username string) erro
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	delete(b.peersByUsername, username)
-	maps.DeleteFunc(b.retainedByTopic, func(_ string, message gateway.Message) bool { return message.Username == username })
+	delete(b.retainedMessages, username)
 	return nil
 }
 
@@ -92,7 +95,10 @@ func (l memoryLink) Publish(message gateway.Message) {
 		return
 	}
 	if message.IsRetained && len(message.Payload) > 0 {
-		l.broker.retainedByTopic[message.FormatFullTopic()] = message
+		if l.broker.retainedMessages[l.username] == nil {
+			l.broker.retainedMessages[l.username] = map[string]gateway.Message{}
+		}
+		l.broker.retainedMessages[l.username][message.Topic] = message
 	}
 	message.IsRetained = false
 	for handle := range l.broker.subscribers {
