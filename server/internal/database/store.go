@@ -10,6 +10,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgconn/ctxwatch"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
@@ -20,6 +22,9 @@ const (
 	defaultConnectTimeout = 10 * time.Second
 	// minDefaultPoolSize leaves connections for requests while the workers of a job hold one each.
 	minDefaultPoolSize = 10
+	// cancellationDelay lets the query of a client that disconnects finish. Interrupting it closes its connection,
+	// and the replacement must start a PostgreSQL process and plan every statement again.
+	cancellationDelay = 100 * time.Millisecond
 )
 
 var defaultRuntimeParameters = map[string]string{
@@ -44,6 +49,9 @@ func Open(ctx context.Context, url string) (*Store, error) {
 	}
 	applyDefaults(config)
 	config.AfterConnect = registerTypes
+	config.ConnConfig.BuildContextWatcherHandler = func(connection *pgconn.PgConn) ctxwatch.Handler {
+		return &pgconn.DeadlineContextWatcherHandler{Conn: connection.Conn(), DeadlineDelay: cancellationDelay}
+	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create PostgreSQL pool: %w", err)
