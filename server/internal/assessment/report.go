@@ -2,10 +2,10 @@ package assessment
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"slices"
 
+	"github.com/goccy/go-json"
 	"github.com/shopspring/decimal"
 
 	"voltine/server/api"

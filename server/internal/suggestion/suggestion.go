@@ -3,11 +3,11 @@ package suggestion
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"slices"
 	"time"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 
 	"voltine/server/internal/apperror"

@@ -2,9 +2,9 @@ package tariff
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 
 	"voltine/server/internal/database"
