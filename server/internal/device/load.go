@@ -2,11 +2,11 @@ package device
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"time"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 
 	"voltine/server/internal/database"
@@ -15,19 +15,23 @@ import (
 
 // Get returns one of the home's devices, or ErrNotFound.
 func Get(ctx context.Context, queries *database.Queries, homeID, deviceID uuid.UUID) (Device, error) {
-	devices, err := queryByIDs(ctx, queries, database.ListDevicesByIDsParams{HomeID: &homeID, Ids: []uuid.UUID{deviceID}})
-	if err != nil {
-		return Device{}, err
-	}
-	if len(devices) == 0 {
+	row, err := queries.GetDevice(ctx, database.GetDeviceParams{HomeID: homeID, ID: deviceID})
+	if database.IsNotFound(err) {
 		return Device{}, ErrNotFound
 	}
-	return devices[0], nil
+	if err != nil {
+		return Device{}, fmt.Errorf("get device %s: %w", deviceID, err)
+	}
+	return decodeDevice(row)
 }
 
 // ListByIDs returns those of the devices that exist, from any home. It is for background work.
 func ListByIDs(ctx context.Context, queries *database.Queries, deviceIDs []uuid.UUID) ([]Device, error) {
-	return queryByIDs(ctx, queries, database.ListDevicesByIDsParams{Ids: deviceIDs})
+	rows, err := queries.ListDevicesByIDs(ctx, deviceIDs)
+	if err != nil {
+		return nil, fmt.Errorf("list %d devices by id: %w", len(deviceIDs), err)
+	}
+	return DecodeDevices(rows)
 }
 
 // List returns the home's devices in order of creation.
@@ -39,26 +43,20 @@ func List(ctx context.Context, queries *database.Queries, homeID uuid.UUID) ([]D
 	return DecodeDevices(rows)
 }
 
-func queryByIDs(ctx context.Context, queries *database.Queries, params database.ListDevicesByIDsParams) ([]Device, error) {
-	rows, err := queries.ListDevicesByIDs(ctx, params)
-	if err != nil {
-		return nil, fmt.Errorf("list %d devices by id: %w", len(params.Ids), err)
-	}
-	return DecodeDevices(rows)
-}
-
 // DecodeDevices returns the devices of rows, in the same order.
-func DecodeDevices[Row database.ListHomeDevicesRow | database.ListDevicesByIDsRow](rows []Row) ([]Device, error) {
-	devices := make([]Device, len(rows))
-	for index := range rows {
-		row := database.ListHomeDevicesRow(rows[index])
-		status, err := decodeStatus(row.GatewayDevice)
-		if err != nil {
+func DecodeDevices[Row database.ListHomeDevicesRow | database.ListDevicesByIDsRow](rows []Row) (devices []Device, err error) {
+	devices = make([]Device, len(rows))
+	for index, row := range rows {
+		if devices[index], err = decodeDevice(database.GetDeviceRow(row)); err != nil {
 			return nil, err
 		}
-		devices[index] = newDevice(row.Device, row.GatewayConnection, status)
 	}
 	return devices, nil
+}
+
+func decodeDevice(row database.GetDeviceRow) (Device, error) {
+	status, err := decodeStatus(row.GatewayDevice)
+	return newDevice(row.Device, row.GatewayConnection, status), err
 }
 
 // reportedStatus is what a connection has reported about one device.

@@ -6,12 +6,19 @@ JOIN gateway_connections c ON c.id = d.connection_id
 WHERE d.home_id = $1
 ORDER BY d.sequence_number;
 
+-- name: GetDevice :one
+SELECT sqlc.embed(d), sqlc.embed(g), sqlc.embed(c)
+FROM devices d
+JOIN gateway_devices g ON g.connection_id = d.connection_id AND g.gateway_id = d.gateway_id
+JOIN gateway_connections c ON c.id = d.connection_id
+WHERE d.home_id = $1 AND d.id = $2;
+
 -- name: ListDevicesByIDs :many
 SELECT sqlc.embed(d), sqlc.embed(g), sqlc.embed(c)
 FROM devices d
 JOIN gateway_devices g ON g.connection_id = d.connection_id AND g.gateway_id = d.gateway_id
 JOIN gateway_connections c ON c.id = d.connection_id
-WHERE d.id = ANY(@ids::uuid[]) AND d.home_id = coalesce(sqlc.narg(home_id), d.home_id);
+WHERE d.id = ANY(@ids::uuid[]);
 
 -- name: ListConnectionDevices :many
 SELECT * FROM devices WHERE connection_id = $1;
