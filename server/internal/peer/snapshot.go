@@ -24,13 +24,13 @@ func LoadDistributions(
 	ctx context.Context, queries *database.Queries, profile database.Home, months ...calendar.Month,
 ) (map[calendar.Month]Distribution, error) {
 	distributions, err := loadSnapshots(ctx, queries, profile, months)
-	if err != nil || len(distributions) == len(months) {
-		return distributions, err
-	}
 	missingMonths := slices.DeleteFunc(slices.Clone(months), func(month calendar.Month) bool {
 		_, found := distributions[month]
 		return found
 	})
+	if err != nil || len(missingMonths) == 0 {
+		return distributions, err
+	}
 	if err := createSnapshots(ctx, queries, profile, missingMonths); err != nil {
 		return nil, err
 	}
@@ -53,7 +53,7 @@ func loadSnapshots(
 ) (map[calendar.Month]Distribution, error) {
 	group := findGroup(profile)
 	rows, err := queries.ListPeerSnapshots(ctx, database.ListPeerSnapshotsParams{
-		ExcludedHomeID: profile.ID, Months: listFirstDates(months),
+		ExcludedHomeID: profile.ID, FirstMonth: slices.Min(months).FirstDate(), LastMonth: slices.Max(months).FirstDate(),
 		HomeType: group.homeType, Heating: group.heating, Department: group.department, MinOccupants: group.minOccupants,
 	})
 	if err != nil {
@@ -103,7 +103,7 @@ func listMembers(
 	rows, err := queries.ListPeerCandidates(ctx, database.ListPeerCandidatesParams{
 		Months: listFirstDates(months), HomeType: group.homeType, Heating: group.heating,
 		FirstPostcode: group.padPostcode("0"), LastPostcode: group.padPostcode("9"),
-		MinOccupants: group.minOccupants, MaxOccupants: group.maxOccupants,
+		MinOccupants: group.minOccupants, MaxOccupants: group.maxOccupants, MinHomeCount: minPeerCount,
 	})
 	if err != nil {
 		return nil, err
