@@ -34,13 +34,13 @@ func NewService(store *database.Store, clock clockwork.Clock, readings *reading.
 func (s *Service) GetDashboard(ctx context.Context, ref home.Ref) (api.Dashboard, error) {
 	now := s.clock.Now()
 	today := ref.DateOf(now)
-	overview, err := s.readings.GetOverview(ctx, ref, forecast.GetInputRange(today))
-	if err != nil {
-		return api.Dashboard{}, err
-	}
 	rows, err := s.store.LoadDashboardRows(ctx, ref.ID, today, forecast.GetFitRange(today.Month()))
 	if err != nil {
 		return api.Dashboard{}, fmt.Errorf("load dashboard rows of home %s: %w", ref.ID, err)
+	}
+	overview, err := s.readings.GetOverview(ctx, ref, forecast.GetInputRange(today), rows.ReadingDates)
+	if err != nil {
+		return api.Dashboard{}, err
 	}
 	devices, err := device.DecodeDevices(rows.Devices)
 	if err != nil {

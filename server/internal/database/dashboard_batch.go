@@ -11,6 +11,8 @@ import (
 
 // DashboardRows is the result of LoadDashboardRows.
 type DashboardRows struct {
+	// ReadingDates is empty for a home without readings.
+	ReadingDates    calendar.Range
 	Budget          GetBudgetSummaryRow
 	UnexpiredAlerts []Alert
 	// MeterLinkStatus is nil for a home without a link.
@@ -27,6 +29,7 @@ func (q *Queries) LoadDashboardRows(
 ) (DashboardRows, error) {
 	var result DashboardRows
 	var batch pgx.Batch
+	batch.Queue(getReadingDateRange, homeID).Query(scanRowTo(&result.ReadingDates))
 	batch.Queue(getBudgetSummary, homeID, today, fitRange.From, fitRange.To).Query(scanRowTo(&result.Budget))
 	batch.Queue(listUnexpiredAlerts, homeID, today).Query(appendRowsTo(&result.UnexpiredAlerts))
 	batch.Queue(getMeterLinkStatus, homeID).QueryRow(result.scanMeterLinkStatus)

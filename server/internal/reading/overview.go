@@ -21,11 +21,8 @@ type Overview struct {
 }
 
 // GetOverview returns the days of dates, and the hourly chart of the latest day with readings, today at most.
-func (s *Service) GetOverview(ctx context.Context, ref home.Ref, dates calendar.Range) (Overview, error) {
-	readingDates, err := s.GetDateRange(ctx, s.store.Queries, ref.ID)
-	if err != nil {
-		return Overview{}, err
-	}
+// readingDates is the home's range as GetDateRange returns it.
+func (s *Service) GetOverview(ctx context.Context, ref home.Ref, dates, readingDates calendar.Range) (Overview, error) {
 	latestDate := min(readingDates.To-1, ref.DateOf(s.clock.Now()))
 	latest := readingDates.Intersect(calendar.Range{From: latestDate, To: latestDate + 1})
 	loaded, err := s.loadSnapshot(ctx, s.store.Queries, ref, database.ReadingSelection{DailyTotals: dates, IntervalDays: latest})

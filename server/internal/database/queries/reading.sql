@@ -16,10 +16,10 @@ INSERT INTO interval_days (home_id, date, source, direction, day_start, daily_to
 VALUES ($1, $2, $3, $4, $5, $6, $7);
 
 -- name: GetReadingDateRange :one
-SELECT min(date)::date AS first_date, max(date)::date AS last_date
+-- The range is half-open, and empty without readings.
+SELECT coalesce(min(date), 'epoch')::date AS "from", coalesce(max(date) + 1, 'epoch')::date AS "to"
 FROM daily_totals
-WHERE home_id = $1 AND covered_minutes > 0
-HAVING min(date) IS NOT NULL;
+WHERE home_id = $1 AND covered_minutes > 0;
 
 -- name: HasSplitEstimate :one
 SELECT EXISTS (SELECT FROM monthly_totals WHERE home_id = $1 AND is_split_estimated);
