@@ -26,9 +26,9 @@ func SummarizeMonth(days []reading.Day, month calendar.Month) MonthSummary {
 // FilterCompleteDays returns the days that are in dates and have at least 90 % coverage.
 func FilterCompleteDays(days []reading.Day, dates calendar.Range) []reading.Day {
 	completeDays := make([]reading.Day, 0, dates.DayCount())
-	for _, day := range days {
-		if dates.Contains(day.Date) && day.IsComplete() {
-			completeDays = append(completeDays, day)
+	for index := range days {
+		if day := &days[index]; dates.Contains(day.Date) && day.IsComplete() {
+			completeDays = append(completeDays, *day)
 		}
 	}
 	return completeDays

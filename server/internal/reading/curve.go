@@ -99,6 +99,16 @@ func (s curveSum) toMeasurement() Measurement {
 	return Measurement{Energy: s.total, IsMeasured: s.coveredMinutes > 0}
 }
 
+// hourlyEnergy holds a day's energy by elapsed hour.
+type hourlyEnergy [maxHoursPerDay]Measurement
+
+func (c curve) sumHours() (hours hourlyEnergy) {
+	for _, sample := range c.samples {
+		hours[sample.hourIndex()] = Measurement{Energy: hours[sample.hourIndex()].Energy + sample.energy, IsMeasured: true}
+	}
+	return hours
+}
+
 // mergeCurves takes each hour from the curve that covers more of it, and from preferred in a tie.
 // The daily total is that of preferred if it has one.
 func mergeCurves(preferred, other curve) curve {

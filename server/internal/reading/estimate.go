@@ -16,6 +16,15 @@ const referenceDayCount = 28
 type splitEstimator struct {
 	// completeDays are the days with a complete load curve, in ascending order.
 	completeDays []*meterDay
+	// lastReference spares consecutive days without a curve the same sum over the same reference days.
+	lastReference referenceUsage
+}
+
+// referenceUsage is the energy of the reference days from firstIndex in completeDays, divided by offpeakPeriods.
+type referenceUsage struct {
+	firstIndex     int
+	offpeakPeriods []tariff.Period
+	usage          tariff.Usage
 }
 
 func newSplitEstimator(days []meterDay) splitEstimator {
@@ -39,16 +48,11 @@ func hasCompleteDay(days []meterDay) bool {
 
 // splitRemainder divides remainder as the bands of day divide the load curves of the reference days.
 // Without reference energy it uses the off-peak share of the day's minutes.
-func (e splitEstimator) splitRemainder(day *meterDay, bands tariff.DayBands, remainder energy.MilliwattHours) tariff.Usage {
+func (e *splitEstimator) splitRemainder(day *meterDay, bands tariff.DayBands, remainder energy.MilliwattHours) tariff.Usage {
 	if len(bands.OffpeakPeriods) == 0 {
 		return tariff.Usage{Total: remainder}
 	}
-	var usual tariff.Usage
-	for _, referenceDay := range e.selectReferenceDays(day.date) {
-		for _, sample := range referenceDay.imported.samples {
-			usual = usual.Add(referenceDay.splitSample(sample, bands))
-		}
-	}
+	usual := e.sumReferenceDays(e.findFirstReferenceIndex(day.date), bands)
 	if usual.Total == 0 {
 		for minute := range int16(day.minuteCount) {
 			usual = usual.Add(day.splitSample(sample{startMinute: minute, durationMinutes: 1, energy: 1}, bands))
@@ -57,12 +61,24 @@ func (e splitEstimator) splitRemainder(day *meterDay, bands tariff.DayBands, rem
 	return tariff.Usage{Total: remainder, Offpeak: remainder.Prorate(int64(usual.Offpeak), int64(usual.Total))}
 }
 
-// selectReferenceDays returns the latest complete days before date, and later ones if there are too few.
+// findFirstReferenceIndex selects the latest complete days before date, and later ones if there are too few.
 // Once the home has enough of them, new readings no longer move the estimate of a past day.
-func (e splitEstimator) selectReferenceDays(date calendar.Date) []*meterDay {
+func (e *splitEstimator) findFirstReferenceIndex(date calendar.Date) int {
 	earlierDayCount, _ := slices.BinarySearchFunc(e.completeDays, date, func(day *meterDay, date calendar.Date) int {
 		return cmp.Compare(day.date, date)
 	})
-	firstIndex := max(earlierDayCount-referenceDayCount, 0)
-	return e.completeDays[firstIndex:min(firstIndex+referenceDayCount, len(e.completeDays))]
+	return max(earlierDayCount-referenceDayCount, 0)
+}
+
+// sumReferenceDays requires bands with at least one off-peak period.
+func (e *splitEstimator) sumReferenceDays(firstIndex int, bands tariff.DayBands) tariff.Usage {
+	if e.lastReference.firstIndex == firstIndex && slices.Equal(e.lastReference.offpeakPeriods, bands.OffpeakPeriods) {
+		return e.lastReference.usage
+	}
+	var usage tariff.Usage
+	for _, day := range e.completeDays[firstIndex:min(firstIndex+referenceDayCount, len(e.completeDays))] {
+		usage = usage.Add(day.splitImported(bands))
+	}
+	e.lastReference = referenceUsage{firstIndex: firstIndex, offpeakPeriods: bands.OffpeakPeriods, usage: usage}
+	return usage
 }

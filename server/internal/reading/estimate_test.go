@@ -83,3 +83,23 @@ func TestRemainderIsAllOffpeakOnAnAllDayWindow(t *testing.T) {
 
 	assert.Equal(t, 12*kWh, actual.Usage.Offpeak)
 }
+
+func TestConsecutiveRemaindersEachFollowTheirOwnWindows(t *testing.T) {
+	history := newOffpeakHistory(nightWindow, tariff.Window{AllDay: true, Weekdays: []int{7}})
+	referenceDay := newCompleteDayBatch(monday-2, 1*kWh, 3*kWh)
+
+	actual := priceDate(t, monday, history, referenceDay, newDailyTotalBatch(monday-1, 12*kWh), newDailyTotalBatch(monday, 12*kWh))
+
+	assert.Equal(t, 3*kWh, actual.Usage.Offpeak)
+}
+
+func TestConsecutiveRemaindersEachFollowTheirOwnReferenceDays(t *testing.T) {
+	batches := []Batch{newDailyTotalBatch(monday-30, 12*kWh), newCompleteDayBatch(monday-29, 50*kWh, 0)}
+	for date := monday - 28; date < monday; date++ {
+		batches = append(batches, newCompleteDayBatch(date, 1*kWh, 1*kWh))
+	}
+
+	actual := priceMonday(t, append(batches, newDailyTotalBatch(monday, 12*kWh))...)
+
+	assert.Equal(t, 6*kWh, actual.Usage.Offpeak)
+}

@@ -63,4 +63,12 @@ func (d *meterDay) splitSample(s sample, bands tariff.DayBands) tariff.Usage {
 	return bands.SplitEnergy(d.getTimeOfDay(int(s.startMinute)), int(s.durationMinutes), s.energy)
 }
 
+// splitImported returns the energy of the day's imported samples by band.
+func (d *meterDay) splitImported(bands tariff.DayBands) (usage tariff.Usage) {
+	for _, sample := range d.imported.samples {
+		usage = usage.Add(d.splitSample(sample, bands))
+	}
+	return usage
+}
+
 func (d *meterDay) sumImported() curveSum { return d.imported.sumDay(d.minuteCount) }

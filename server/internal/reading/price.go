@@ -23,23 +23,11 @@ func (d *meterDay) appendHours(hours []Hour, history tariff.History) []Hour {
 		hour.Usage = hour.Usage.Add(d.splitSample(sample, bands))
 		hour.CoveredMinutes += int(sample.durationMinutes)
 	}
-	for _, sample := range d.exported.samples {
-		hour := &dayHours[sample.hourIndex()]
-		hour.Exported = hour.Exported.add(Measurement{Energy: sample.energy, IsMeasured: true})
-	}
-	for _, sample := range d.produced.samples {
-		hour := &dayHours[sample.hourIndex()]
-		hour.Produced = hour.Produced.add(Measurement{Energy: sample.energy, IsMeasured: true})
-	}
-
+	exported, produced, selfConsumed := d.exported.sumHours(), d.produced.sumHours(), d.computeSelfConsumedHours()
 	for index := range dayHours {
 		hour := &dayHours[index]
+		hour.Exported, hour.Produced, hour.SelfConsumed = exported[index], produced[index], selfConsumed[index]
 		hour.applyTariff(&version.Tariff, history.IsEstimatedOn(d.date))
-		// A meter that reports imported energy and no export all day is taken to export nothing.
-		isExportKnown := hour.Exported.IsMeasured || (hour.HasReadings() && d.exported.isEmpty())
-		if hour.Produced.IsMeasured && isExportKnown {
-			hour.SelfConsumed = Measurement{Energy: max(hour.Produced.Energy-hour.Exported.Energy, 0), IsMeasured: true}
-		}
 	}
 	return hours
 }
@@ -58,24 +46,19 @@ func (t *Totals) applyTariff(prices *tariff.Tariff, isPriceEstimated bool) {
 func priceDays(days []meterDay, history tariff.History) []Day {
 	estimator := newSplitEstimator(days)
 	pricedDays := make([]Day, len(days))
-	hours := make([]Hour, 0, maxHoursPerDay)
 	for index := range days {
 		day := &days[index]
-		imported := day.sumImported()
+		version := history.VersionOn(day.date)
+		bands, imported := version.BandsOn(day.date), day.sumImported()
 		totals := Totals{
+			Usage:          day.splitImported(bands),
 			CoveredMinutes: imported.coveredMinutes,
 			Exported:       day.exported.sumDay(day.minuteCount).toMeasurement(),
 			Produced:       day.produced.sumDay(day.minuteCount).toMeasurement(),
+			SelfConsumed:   day.sumSelfConsumed(),
 		}
-		hours = day.appendHours(hours[:0], history)
-		for hourIndex := range hours {
-			totals.Usage = totals.Usage.Add(hours[hourIndex].Usage)
-			totals.SelfConsumed = totals.SelfConsumed.add(hours[hourIndex].SelfConsumed)
-		}
-
-		version := history.VersionOn(day.date)
 		if imported.remainder > 0 {
-			totals.Usage = totals.Usage.Add(estimator.splitRemainder(day, version.BandsOn(day.date), imported.remainder))
+			totals.Usage = totals.Usage.Add(estimator.splitRemainder(day, bands, imported.remainder))
 			totals.IsSplitEstimated = version.Kind == tariff.KindPeakOffpeak
 		}
 		totals.applyTariff(&version.Tariff, history.IsEstimatedOn(day.date))

@@ -113,8 +113,8 @@ type linkTotals struct {
 // SumDays returns the totals of the days that are in dates.
 func SumDays(days []Day, dates calendar.Range) Totals {
 	var totals Totals
-	for _, day := range days {
-		if dates.Contains(day.Date) {
+	for index := range days {
+		if day := &days[index]; dates.Contains(day.Date) {
 			totals = totals.Add(day.Totals)
 		}
 	}
