@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bufio"
 	"context"
 	"errors"
 	"fmt"
@@ -13,6 +14,8 @@ import (
 	"voltine/server/internal/meterfile"
 	"voltine/server/internal/meterimport"
 )
+
+const uploadBufferBytes = 128 << 10
 
 // ImportHandler serves meter file imports.
 type ImportHandler struct {
@@ -77,10 +80,12 @@ func copyFilePart(destination *os.File, form *multipart.Reader) (int64, error) {
 		if part.FormName() != "file" {
 			continue
 		}
-		byteCount, err := io.Copy(destination, io.LimitReader(part, meterfile.MaxFileBytes+1))
+		// A part yields 4 kB at a time. The OffsetWriter hides the file's ReadFrom method, which would bypass the buffer.
+		buffered := bufio.NewWriterSize(io.NewOffsetWriter(destination, 0), uploadBufferBytes)
+		byteCount, err := io.Copy(buffered, io.LimitReader(part, meterfile.MaxFileBytes+1))
 		if _, isWriteError := errors.AsType[*os.PathError](err); err != nil && !isWriteError {
 			return 0, newMalformedRequestError(`the part named "file" is truncated`)
 		}
-		return byteCount, err
+		return byteCount, errors.Join(err, buffered.Flush())
 	}
 }

@@ -50,12 +50,12 @@ func (p *parser) addCurve(points curve, isExport bool) error {
 		slices.Reverse(points)
 	}
 	sequence := calendar.WallClockSequence{Location: p.location}
-	ends := make([]time.Time, len(points))
+	endSeconds := make([]int64, len(points))
 	for index, row := range points {
-		ends[index] = row.end.resolve(&sequence)
+		endSeconds[index] = row.end.resolve(&sequence).Unix()
 	}
-	_, zoneOffsetSeconds := ends[0].In(p.location).Zone()
-	steps := inferSteps(ends, zoneOffsetSeconds)
+	_, zoneOffsetSeconds := time.Unix(endSeconds[0], 0).In(p.location).Zone()
+	steps := inferSteps(endSeconds, zoneOffsetSeconds)
 
 	target := p.getSeries(isExport)
 	target.intervals = slices.Grow(target.intervals, len(points))
@@ -64,14 +64,15 @@ func (p *parser) addCurve(points curve, isExport bool) error {
 			p.skippedRowCount++
 			continue
 		}
-		end, step := ends[index], row.step
+		endSecond, step := endSeconds[index], row.step
 		if step == 0 {
-			step = steps.getStep(end)
+			step = steps.getStep(endSecond)
 		}
-		if !steps.isValidStep(step, end.Unix()) {
+		if !steps.isValidStep(step, endSecond) {
 			return newRowError(ErrInvalidInterval, row.line, row.end.getWallClock().Format(time.DateTime))
 		}
-		measured := reading.Interval{Start: end.Add(-step).UTC(), Duration: step, Energy: energy.FromAveragePower(row.watts, step)}
+		start := time.Unix(endSecond-int64(step/time.Second), 0).UTC()
+		measured := reading.Interval{Start: start, Duration: step, Energy: energy.FromAveragePower(row.watts, step)}
 		target.intervals = append(target.intervals, interval{Interval: measured, line: row.line})
 	}
 	return nil

@@ -17,11 +17,8 @@ type stepTable struct {
 // inferSteps takes each interval's duration from the distance to the previous end.
 // That distance can also span missing rows. So it counts only if it is a valid step that equals an
 // adjacent distance or is shorter than both; otherwise the row has the step of the row after it.
-func inferSteps(ends []time.Time, zoneOffsetSeconds int) stepTable {
-	endSeconds := make([]int64, len(ends))
-	for index, end := range ends {
-		endSeconds[index] = end.Unix()
-	}
+func inferSteps(endSeconds []int64, zoneOffsetSeconds int) stepTable {
+	endSeconds = slices.Clone(endSeconds)
 	slices.Sort(endSeconds)
 	endSeconds = slices.Compact(endSeconds)
 
@@ -43,8 +40,8 @@ func inferSteps(ends []time.Time, zoneOffsetSeconds int) stepTable {
 	return table
 }
 
-func (s stepTable) getStep(end time.Time) time.Duration {
-	index, _ := slices.BinarySearch(s.endSeconds, end.Unix())
+func (s stepTable) getStep(endSecond int64) time.Duration {
+	index, _ := slices.BinarySearch(s.endSeconds, endSecond)
 	return s.steps[index]
 }
 

@@ -46,15 +46,15 @@ func NewService(store *database.Store, readings *reading.Service, clock clockwor
 // ImportFile stores all of upload or none of it. Without isMeterConfirmed, it refuses a file of another meter.
 // upload must not wait for a client, because other imports wait while it is read.
 func (s *Service) ImportFile(
-	ctx context.Context, ref home.Ref, upload io.Reader, isMeterConfirmed bool,
+	ctx context.Context, ref home.Ref, upload *io.SectionReader, isMeterConfirmed bool,
 ) (api.ImportSummary, error) {
 	if err := s.concurrency.Acquire(ctx, 1); err != nil {
 		return api.ImportSummary{}, fmt.Errorf("wait for other imports: %w", err)
 	}
 	defer s.concurrency.Release(1)
 
-	content, err := io.ReadAll(upload)
-	if err != nil {
+	content := make([]byte, upload.Size())
+	if _, err := io.ReadFull(upload, content); err != nil {
 		return api.ImportSummary{}, fmt.Errorf("read upload: %w", err)
 	}
 	parseContext, cancel := context.WithTimeout(ctx, parseTimeout)

@@ -8,8 +8,9 @@ import (
 )
 
 const (
-	minutesPerHour = 60
-	maxHoursPerDay = 25
+	secondsPerMinute = 60
+	minutesPerHour   = 60
+	maxHoursPerDay   = 25
 )
 
 // sample is an interval that lies inside one hour of one local day.

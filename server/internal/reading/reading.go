@@ -34,6 +34,9 @@ const maxHourlyEnergy = 100 * energy.KilowattHour
 // AllDates contains the date of every valid measurement.
 var AllDates = calendar.Range{From: calendar.NewDate(2000, time.January, 1), To: calendar.NewDate(2100, time.January, 1)}
 
+// An instant between these two lies inside AllDates in every time zone.
+var earliestStart, latestStart = (AllDates.From + 1).UTC(), (AllDates.To - 1).UTC()
+
 // Interval is the energy measured during [Start, Start+Duration).
 type Interval struct {
 	Start    time.Time
@@ -44,8 +47,8 @@ type Interval struct {
 // IsValid reports whether the interval starts on a whole minute inside AllDates in every time zone,
 // lasts 1 to 60 whole minutes and holds between 0 and maxHourlyEnergy per hour.
 func (i Interval) IsValid() bool {
-	return i.Start.After((AllDates.From + 1).UTC()) && i.Start.Before((AllDates.To - 1).UTC()) &&
-		i.Start.Unix()%60 == 0 && i.Start.Nanosecond() == 0 &&
+	return i.Start.After(earliestStart) && i.Start.Before(latestStart) &&
+		i.Start.Unix()%secondsPerMinute == 0 && i.Start.Nanosecond() == 0 &&
 		i.Duration%time.Minute == 0 && 0 < i.Duration && i.Duration <= time.Hour &&
 		0 <= i.Energy && i.Energy <= maxHourlyEnergy.Prorate(int64(i.Duration), int64(time.Hour))
 }

@@ -85,30 +85,30 @@ func (b curveBuilder) getCurve(batch Batch, date calendar.Date) *sourceCurve {
 // addIntervals divides an interval that crosses an hour boundary in proportion to its minutes.
 func (b curveBuilder) addIntervals(batch Batch) error {
 	var current *sourceCurve
-	var dayEnd time.Time
+	// Instants are counted in Unix minutes, because a file holds tens of thousands of intervals.
+	var dayStart, dayEnd int64
 	for _, interval := range batch.Intervals {
 		if !interval.IsValid() {
 			return fmt.Errorf("interval of %d mWh for %s from %s: %w",
 				interval.Energy, interval.Duration, interval.Start.Format(time.RFC3339), ErrInvalidMeasurement)
 		}
-		for interval.Duration > 0 {
-			if current == nil || interval.Start.Before(current.dayStart) || !interval.Start.Before(dayEnd) {
-				current = b.getCurve(batch, calendar.DateOf(interval.Start, b.location))
-				dayEnd = (current.date + 1).Start(b.location)
+		start, remainingEnergy := getUnixMinute(interval.Start), interval.Energy
+		for end := start + int64(interval.Duration/time.Minute); start < end; {
+			if start < dayStart || start >= dayEnd {
+				current = b.getCurve(batch, calendar.DateOf(time.Unix(start*secondsPerMinute, 0), b.location))
+				dayStart, dayEnd = getUnixMinute(current.dayStart), getUnixMinute((current.date + 1).Start(b.location))
 			}
-			offset := interval.Start.Sub(current.dayStart)
-			duration := min(interval.Duration, time.Hour-offset%time.Hour)
-			quantity := interval.Energy.Prorate(int64(duration), int64(interval.Duration))
-			current.insertSample(sample{
-				startMinute:     int16(offset / time.Minute),
-				durationMinutes: int16(duration / time.Minute),
-				energy:          quantity,
-			})
-			interval = Interval{interval.Start.Add(duration), interval.Duration - duration, interval.Energy - quantity}
+			offset := start - dayStart
+			duration := min(end-start, minutesPerHour-offset%minutesPerHour)
+			quantity := remainingEnergy.Prorate(duration, end-start)
+			current.insertSample(sample{startMinute: int16(offset), durationMinutes: int16(duration), energy: quantity})
+			start, remainingEnergy = start+duration, remainingEnergy-quantity
 		}
 	}
 	return nil
 }
+
+func getUnixMinute(instant time.Time) int64 { return instant.Unix() / secondsPerMinute }
 
 // overlayCurves applies updates to stored. It returns all resulting curves, sorted, and those that changed.
 func overlayCurves(stored, updates []sourceCurve) (all, changed []sourceCurve) {
