@@ -14,7 +14,7 @@ import {
   SkeletonCard,
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { useImportedRanges, useImportRemovalForm } from '@/hooks/useImports';
+import { useImportedRanges, useImportRemovalForm } from '@/hooks/useImportedRanges';
 import { usePeriodName } from '@/hooks/usePeriodName';
 import { countDays } from '@/utils/period';
 

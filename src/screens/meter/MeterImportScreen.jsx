@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet, ListCard, Screen, ScreenHeader, SectionHeader } from '@/components/ui';
 import { useCompleteOnboarding, useUser } from '@/hooks/useAccount';
-import { useFileImport } from '@/hooks/useImports';
+import { useFileImport } from '@/hooks/useFileImport';
 import { openConsumption } from '@/navigation/openConsumption';
 import { formatMeterRef } from '@/utils/meterRef';
 

@@ -69,7 +69,7 @@ function Outcome({ upload: { file, status, progressRatio = 0, summary, error }, 
   );
 }
 
-/** @param {{ upload: import('@/hooks/useImports').Upload, onRetry: () => void }} props */
+/** @param {{ upload: import('@/hooks/useFileImport').Upload, onRetry: () => void }} props */
 export function UploadRow({ upload, onRetry }) {
   return (
     <Row align="flex-start" style={styles.row}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '@/components/ui';
 import { useCompleteOnboarding } from '@/hooks/useAccount';
 import { useFeatures } from '@/hooks/useFeatures';
-import { useImportedRanges } from '@/hooks/useImports';
+import { useImportedRanges } from '@/hooks/useImportedRanges';
 import { useLiveReader } from '@/hooks/useLiveReader';
 import { useMeterLink } from '@/hooks/useMeterLink';
 import { ReadingSources } from '@/screens/meter/ReadingSources';

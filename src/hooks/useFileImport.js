@@ -1,18 +1,13 @@
-/** File imports: uploading, the imported date ranges and their removal. */
+/** Uploads meter files. */
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { api } from '@/api/client';
-import { applyEvent, READING_QUERY_KEYS } from '@/api/events';
+import { applyEvent } from '@/api/events';
 import { useServices } from '@/context/ServicesContext';
-import { showToast } from '@/stores/toastStore';
 import { createId } from '@/utils/createId';
-import { addDuration } from '@/utils/period';
 
-import { useApiForm } from './useApiForm';
 import { useApiMutation } from './useApiMutation';
-import { useApiQuery } from './useApiQuery';
 
 /**
  * @typedef {object} Upload
@@ -29,11 +24,6 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 // The server's limit. It may close the connection on a larger body, which would read as a network failure.
 const MAX_FILE_MEGABYTES = 20;
 const FILE_TOO_LARGE_ERROR = { code: 'file_too_large', status: 413, details: { limitMegabytes: MAX_FILE_MEGABYTES } };
-
-/** Reads the continuous date ranges that have imported readings, newest first. */
-export function useImportedRanges() {
-  return useApiQuery('/imports');
-}
 
 /** Sends `file` and returns the fields of its `Upload` that describe the outcome. */
 async function sendFile(file, { confirmMeter, onProgress }) {
@@ -99,19 +89,4 @@ export function useFileImport() {
     confirmMismatch: () => sendUploads(mismatchedUploads, { confirmMeter: true }),
     rejectMismatch: () => updateUploads(mismatchedUploads, { status: 'failed' }),
   };
-}
-
-/** The form that removes the imported readings of an inclusive date range, which starts as `range`. */
-export function useImportRemovalForm(range, onRemoved) {
-  const { t } = useTranslation('meter');
-  return useApiForm({
-    defaultValues: range,
-    async mutationFn({ firstDate, lastDate }) {
-      const params = { from: firstDate, to: addDuration(lastDate, { days: 1 }) };
-      const { dayCount } = await api.delete('/imports', { params });
-      showToast({ message: t('removal.success', { count: dayCount }), tone: 'success' });
-    },
-    invalidates: READING_QUERY_KEYS,
-    onSuccess: onRemoved,
-  });
 }
