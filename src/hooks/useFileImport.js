@@ -15,6 +15,7 @@ import { useApiMutation } from './useApiMutation';
  * @property {{ name: string, sizeBytes?: number, formDataPart: unknown }} file
  * @property {'queued' | 'uploading' | 'imported' | 'unconfirmed' | 'failed'} status
  *   `unconfirmed` waits for the user to accept a file of another meter.
+ * @property {boolean} [confirmMeter] Set once the user has accepted the file's meter.
  * @property {number} [progressRatio]
  * @property {import('@/api/schema').components['schemas']['ImportSummary']} [summary]
  * @property {{ code: string, status?: number, details?: object }} [error]
@@ -25,8 +26,15 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 const MAX_FILE_MEGABYTES = 20;
 const FILE_TOO_LARGE_ERROR = { code: 'file_too_large', status: 413, details: { limitMegabytes: MAX_FILE_MEGABYTES } };
 
-/** Sends `file` and returns the fields of its `Upload` that describe the outcome. */
-async function sendFile(file, { confirmMeter, onProgress }) {
+const filterByStatus = (uploads, status) => uploads.filter((upload) => upload.status === status);
+
+function applyChanges(uploads, targets, changes) {
+  const ids = targets.map(({ id }) => id);
+  return uploads.map((upload) => (ids.includes(upload.id) ? { ...upload, ...changes } : upload));
+}
+
+/** Sends the file of an `Upload` and returns the fields that describe the outcome. */
+async function sendFile({ file, confirmMeter }, onProgress) {
   if (file.sizeBytes > MAX_FILE_MEGABYTES * 2 ** 20) return { status: 'failed', error: FILE_TOO_LARGE_ERROR };
   const formData = new FormData();
   formData.append('file', file.formDataPart);
@@ -50,16 +58,15 @@ export function useFileImport() {
   const [uploads, setUploads] = useState(/** @type {Upload[]} */ ([]));
 
   function updateUploads(targets, changes) {
-    const ids = targets.map(({ id }) => id);
-    setUploads((current) => current.map((upload) => (ids.includes(upload.id) ? { ...upload, ...changes } : upload)));
+    setUploads((current) => applyChanges(current, targets, changes));
   }
 
-  async function sendUploads(batch, { confirmMeter } = {}) {
+  async function sendUploads(batch) {
     updateUploads(batch, { status: 'queued', progressRatio: 0 });
     for (const upload of batch) {
       updateUploads([upload], { status: 'uploading' });
       const onProgress = (progressRatio) => updateUploads([upload], { progressRatio });
-      updateUploads([upload], await sendFile(upload.file, { confirmMeter, onProgress }));
+      updateUploads([upload], await sendFile(upload, onProgress));
     }
     applyEvent(queryClient, { type: 'readings' });
   }
@@ -74,19 +81,31 @@ export function useFileImport() {
     },
   });
 
+  const isUploading = filterByStatus(uploads, 'uploading').length > 0;
+  const unconfirmedUploads = filterByStatus(uploads, 'unconfirmed');
   // One question covers every file of the same meter.
-  const mismatch = uploads.find(({ status }) => status === 'unconfirmed')?.error.details;
-  const mismatchedUploads = uploads.filter(
-    ({ status, error }) => status === 'unconfirmed' && error.details.fileMeterRef === mismatch.fileMeterRef,
+  const mismatch = unconfirmedUploads[0]?.error.details;
+  const mismatchedUploads = unconfirmedUploads.filter(
+    ({ error }) => error.details.fileMeterRef === mismatch.fileMeterRef,
   );
+
+  // Uploads resume after the last answer, so that all questions share one modal. iOS does not present a modal while
+  // another is being dismissed.
+  function resolveMismatch(changes) {
+    const updatedUploads = applyChanges(uploads, mismatchedUploads, changes);
+    const queuedUploads = filterByStatus(updatedUploads, 'queued');
+    const isLastMismatch = mismatchedUploads.length === unconfirmedUploads.length;
+    setUploads(updatedUploads);
+    if (isLastMismatch && queuedUploads.length > 0) sendUploads(queuedUploads);
+  }
 
   return {
     uploads,
-    isBusy: picker.isPending || uploads.some(({ status }) => status === 'queued' || status === 'uploading'),
+    isBusy: picker.isPending || isUploading,
     pickFiles: picker.mutate,
     retryUpload: (upload) => sendUploads([upload]),
-    mismatch: mismatch && { ...mismatch, fileCount: mismatchedUploads.length },
-    confirmMismatch: () => sendUploads(mismatchedUploads, { confirmMeter: true }),
-    rejectMismatch: () => updateUploads(mismatchedUploads, { status: 'failed' }),
+    mismatch: mismatch && !isUploading ? { ...mismatch, fileCount: mismatchedUploads.length } : null,
+    confirmMismatch: () => resolveMismatch({ status: 'queued', confirmMeter: true }),
+    rejectMismatch: () => resolveMismatch({ status: 'failed' }),
   };
 }

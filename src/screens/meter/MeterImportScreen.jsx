@@ -70,9 +70,7 @@ export function MeterImportScreen() {
       )}
       {lastDates.length === 0 && <DownloadGuide />}
       <ImportedRanges />
-      {mismatch && !isBusy && (
-        <MismatchSheet mismatch={mismatch} onConfirm={confirmMismatch} onClose={rejectMismatch} />
-      )}
+      {mismatch && <MismatchSheet mismatch={mismatch} onConfirm={confirmMismatch} onClose={rejectMismatch} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { createFakeServices } from '@/testing/fakeServices';
+import { pressButton } from '@/testing/interactions';
 import { mockError, mockNetworkFailure, mockRoute } from '@/testing/mockApi';
 import { renderApp } from '@/testing/renderApp';
 
@@ -14,10 +15,8 @@ const SUMMARY = {
   kWhExported: 0,
   hasDailyTotalsOnly: false,
 };
-const MISMATCH = {
-  code: 'meter_mismatch',
-  details: { fileMeterRef: '99999999999999', homeMeterRef: '01234567890123' },
-};
+const HOME_METER_REF = '01234567890123';
+const OTHER_METER_REF = '99999999999999';
 
 const buildFile = (name, sizeBytes = 1000) => ({ name, sizeBytes, formDataPart: 'content' });
 
@@ -28,10 +27,14 @@ async function importFiles(pickedFiles = [buildFile('week.csv')]) {
   return user;
 }
 
-function mockMeterMismatch() {
-  return mockRoute('post', '/imports', ({ query }) =>
-    query.confirmMeter ? SUMMARY : HttpResponse.json(MISMATCH, { status: 409 }),
-  );
+/** Refuses each file until its meter is confirmed. `fileMeterRefs` has the files' meters in upload order. */
+function mockMeterMismatch(fileMeterRefs = [OTHER_METER_REF]) {
+  const requests = mockRoute('post', '/imports', ({ query }) => {
+    if (query.confirmMeter) return SUMMARY;
+    const details = { fileMeterRef: fileMeterRefs[requests.length - 1], homeMeterRef: HOME_METER_REF };
+    return HttpResponse.json({ code: 'meter_mismatch', details }, { status: 409 });
+  });
+  return requests;
 }
 
 async function openRemovalSheet() {
@@ -89,7 +92,7 @@ test('an upload can be retried after a network failure', async () => {
 });
 
 test('one confirmation imports every file of another meter', async () => {
-  mockMeterMismatch();
+  mockMeterMismatch([OTHER_METER_REF, OTHER_METER_REF]);
   const user = await importFiles([buildFile('first.csv'), buildFile('second.csv')]);
   await screen.findByText(/2 files are from meter 9999 9999 9999 99/);
 
@@ -106,6 +109,27 @@ test('a file of another meter is not sent again when the user declines', async (
 
   expect(screen.getByText('Not imported: this file is from another meter.')).toBeVisible();
   expect(requests).toHaveLength(1);
+});
+
+describe('files of two other meters', () => {
+  beforeEach(async () => {
+    mockMeterMismatch([OTHER_METER_REF, '88888888888888']);
+    await importFiles([buildFile('first.csv'), buildFile('second.csv')]);
+    await screen.findByText(/This file is from meter 9999/);
+  });
+
+  test('the second question replaces the first without closing the sheet', () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Import anyway' }));
+
+    expect(screen.getByText(/This file is from meter 8888/)).toBeOnTheScreen();
+  });
+
+  test('the confirmed file is imported when the other is declined', async () => {
+    await pressButton('Import anyway');
+    await pressButton("Don't import");
+
+    expect(await screen.findByText('1 of 2 files imported')).toBeVisible();
+  });
 });
 
 test('removes the chosen dates, the last one included', async () => {
