@@ -45,13 +45,13 @@ export function listPageDefects() {
     const role = control.role ?? control.localName;
     const name = control.ariaLabel ?? control.innerText.replace(/\p{Private_Use}/gu, '').trim();
     const { width, height } = control.getBoundingClientRect();
-    // A chart's bars and the seven weekdays divide the width of their row.
-    const sharesRowWidth = control.matches('[data-testid=chart-plot] > *, [role=group] > [role=checkbox]');
+    // A chart's bars divide its width.
+    const isChartBar = control.matches('[data-testid=chart-plot] > *');
     if (role === 'div') defects.add(`control without a role: ${name}`);
     if (!name) defects.add(`${role} without a label`);
     if (role in STATE_ATTRIBUTES && !control.hasAttribute(STATE_ATTRIBUTES[role]))
       defects.add(`${role} without a state: ${name}`);
-    if (Math.round(sharesRowWidth ? height : Math.min(width, height)) < MIN_TARGET_SIZE)
+    if (Math.round(isChartBar ? height : Math.min(width, height)) < MIN_TARGET_SIZE)
       defects.add(`target of ${width}x${height}: ${name}`);
   }
 

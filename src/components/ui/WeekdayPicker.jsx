@@ -1,6 +1,7 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyles } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -10,10 +11,16 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Seven toggles. `value` is a sorted list of ISO weekdays, where 1 is Monday. */
+const MIN_SINGLE_ROW_WIDTH = WEEKDAYS.length * TOUCH_TARGET;
+
+/**
+ * Seven toggles, on two rows where their touch targets do not fit in one.
+ * `value` is a sorted list of ISO weekdays, where 1 is Monday.
+ */
 export function WeekdayPicker({ value, onChange, label }) {
   const styles = useStyles();
   const { formatWeekday } = useFormat();
+  const [isWrapped, setIsWrapped] = useState(false);
 
   function toggleWeekday(weekday) {
     playSelectionHaptic();
@@ -21,7 +28,14 @@ export function WeekdayPicker({ value, onChange, label }) {
   }
 
   return (
-    <Row role="group" aria-label={label} gap={2} justify="space-between">
+    <Row
+      role="group"
+      aria-label={label}
+      gap={isWrapped ? SPACING.sm : 0}
+      justify={isWrapped ? 'flex-start' : 'space-between'}
+      wrap={isWrapped}
+      onLayout={({ nativeEvent }) => setIsWrapped(nativeEvent.layout.width < MIN_SINGLE_ROW_WIDTH)}
+    >
       {WEEKDAYS.map((weekday) => {
         const isSelected = value.includes(weekday);
         return (
@@ -46,10 +60,10 @@ export function WeekdayPicker({ value, onChange, label }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { flex: 1, maxWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  // The padding separates the discs of adjacent targets.
+  target: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 1 },
   disc: {
-    width: '100%',
-    aspectRatio: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
