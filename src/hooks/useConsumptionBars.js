@@ -32,7 +32,7 @@ function getSingleBand({ kWhImported, kWhOffpeak }, bill) {
 /**
  * @param {import('@/api/schema').components['schemas']['Consumption'] & { period: import('@/utils/period').Period }} consumption
  * @param {'kWh' | 'eur'} unit
- * @returns {(import('@/components/charts/StackedBarChart').Bar & { date: string, summary: string })[]}
+ * @returns {(import('@/components/charts/StackedBarChart').Bar & { date: string, name: string, summary: string })[]}
  */
 export function useConsumptionBars({ items, totals, period }, unit) {
   const { t } = useTranslation('consumption');
@@ -75,6 +75,7 @@ export function useConsumptionBars({ items, totals, period }, unit) {
     return {
       key: `${kind}/${item.start}`,
       date: getItemDate(item),
+      name,
       label: formatAxisLabel(item, index),
       summary: [formatShortName(item, index), ...valueTexts].join(' · '),
       accessibilityLabel: [name, ...valueTexts].join(', '),

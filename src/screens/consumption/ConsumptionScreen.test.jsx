@@ -9,6 +9,7 @@ import {
   TODAY_CONSUMPTION,
 } from '@/testing/fixtures/consumption';
 import { BUDGET_SETTINGS, DASHBOARD } from '@/testing/fixtures/tracking';
+import { pressButton } from '@/testing/interactions';
 import { mockRoute } from '@/testing/mockApi';
 import { renderApp, setOnline } from '@/testing/renderApp';
 
@@ -192,6 +193,26 @@ test('the label of a selected bar opens its period', async () => {
 
   expect(await findPeriodButton('Saturday 16 Jan')).toBeVisible();
   expect(screen.getByRole('radio', { name: 'Hour' })).toBeChecked();
+});
+
+test.each([
+  ['Previous bar', /^00:00,/],
+  ['Next bar', /^02:00,/],
+])('"%s" moves the selection from 01:00 to the adjacent hour', async (name, expected) => {
+  await renderConsumption();
+  await pressButton(/^01:00,/);
+
+  await pressButton(name);
+
+  expect(screen.getByRole('button', { name: expected })).toBeSelected();
+});
+
+test('the selection cannot move to a future hour', async () => {
+  await renderConsumption();
+
+  await pressButton(/^17:00,/);
+
+  expect(screen.getByRole('button', { name: 'Next bar' })).toBeDisabled();
 });
 
 test('the picker jumps to a month of another year', async () => {

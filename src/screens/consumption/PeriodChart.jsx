@@ -11,10 +11,13 @@ import { useConsumptionBars } from '@/hooks/useConsumptionBars';
 import { useFormat } from '@/hooks/useFormat';
 import { hasReadings } from '@/utils/consumptionItems';
 
+import { BarPager } from './BarPager';
 import { GapNote } from './GapNote';
 
 // From this total, the leading figure drops its decimals to fit beside the change.
 const MIN_WHOLE_KWH = 1000;
+// With more bars than a week has, a tap can select the neighbour of the intended one.
+const MAX_WIDE_BAR_COUNT = 7;
 
 function ChangePill({ changePct, kind }) {
   const { t } = useTranslation('consumption');
@@ -53,6 +56,7 @@ export function PeriodChart({ consumption, unit, readingRange, selectedKey, onSe
   const thresholdKWh = useBudgetSettings().data?.dailyThresholdKWh;
   const hasThreshold = Boolean(thresholdKWh) && unit === 'kWh' && period.granularity === 'day';
   const findBar = (key) => bars.find((bar) => bar.key === key) ?? null;
+  const selectedBar = findBar(selectedKey);
   const formatEuroTick = (tick) => t('chart.euroTick', { amount: formatCompactNumber(tick, 3) });
 
   return (
@@ -68,10 +72,13 @@ export function PeriodChart({ consumption, unit, readingRange, selectedKey, onSe
         formatTick={unit === 'eur' ? formatEuroTick : undefined}
         selectedKey={selectedKey}
         onSelect={(key) => onSelect(findBar(key))}
-        selectionLabel={findBar(selectedKey)?.summary}
+        selectionLabel={selectedBar?.summary}
         selectionAction={onOpenSelection && { onPress: onOpenSelection, accessibilityHint: t('chart.openHint') }}
         hint={hasReadings(totals) ? t('chart.hint') : ''}
       />
+      {selectedBar && bars.length > MAX_WIDE_BAR_COUNT && (
+        <BarPager bars={bars} selectedBar={selectedBar} onSelect={onSelect} />
+      )}
       <GapNote consumption={consumption} readingRange={readingRange} style={styles.gapNote} />
     </>
   );
