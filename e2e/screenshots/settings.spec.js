@@ -79,6 +79,15 @@ test('meter link', async ({ app, page, server, account }) => {
   await app.captureScreen('meter-link-failing');
   await app.pressButton('actions.back');
   await app.captureScreen('dashboard-meter-failing');
+
+  await server.control.put(`/meters/${METER_REF}/fault`, {});
+  await server.control.delete(`/meters/${METER_REF}/consent`);
+  await server.control.post(`/meters/${METER_REF}/sync`);
+  await app.waitForText('meter:prompt.revoked.title');
+  await app.captureScreen('dashboard-meter-revoked');
+  await app.pressButton('meter:prompt.revoked.title');
+  await app.waitForText('meter:link.revoked.title');
+  await app.captureScreen('meter-link-revoked');
 });
 
 test('file import', async ({ app, page, account }) => {
