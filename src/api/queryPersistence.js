@@ -32,6 +32,11 @@ export function serializeCache(persistedClient) {
   return stringifyClient(storedQueries);
 }
 
+/** Removes the cache from disk. */
+export function eraseStoredCache() {
+  return AsyncStorage.removeItem(CACHE_STORAGE_KEY);
+}
+
 /** Returns the persistence options for `userId`. A cache of another account or app version is discarded. */
 export function createPersistOptions(userId) {
   const storage = {

@@ -1,6 +1,7 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { eraseStoredCache } from '@/api/queryPersistence';
 import { EmptyView, Screen } from '@/components/ui';
 import { ServicesContext } from '@/context/ServicesContext';
 
@@ -9,6 +10,8 @@ function CrashScreen({ onRestart }) {
   return (
     <Screen>
       <EmptyView
+        icon="alert-circle-outline"
+        iconTint="tintPink"
         title={t('crash.title')}
         message={t('crash.message')}
         actionLabel={t('crash.restart')}
@@ -32,8 +35,14 @@ export class ErrorBoundary extends Component {
     this.context.crashReporter.recordError(error);
   }
 
+  // A cached reply that caused the error would cause it again before it could be refetched.
+  restartApp = async () => {
+    await eraseStoredCache().catch(this.context.crashReporter.recordError);
+    this.setState({ hasError: false });
+  };
+
   render() {
     if (!this.state.hasError) return this.props.children;
-    return <CrashScreen onRestart={() => this.setState({ hasError: false })} />;
+    return <CrashScreen onRestart={this.restartApp} />;
   }
 }

@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 
+import { CACHE_STORAGE_KEY } from '@/api/queryPersistence';
 import { ServicesContext } from '@/context/ServicesContext';
 import { pressButton } from '@/testing/interactions';
 
@@ -38,4 +40,13 @@ test('mounts the app again on request', async () => {
   await pressButton('Restart Voltine');
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});
+
+test('a restart erases the stored cache', async () => {
+  await AsyncStorage.setItem(CACHE_STORAGE_KEY, '{}');
+  renderFailingContent();
+
+  await pressButton('Restart Voltine');
+
+  expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).toBeNull();
 });
