@@ -25,6 +25,7 @@ async function captureRequestStates({ app, page, server }, path, name = path) {
   await app.captureScreen(name);
 
   await page.context().setOffline(true);
+  await app.waitForText('states.lastUpdated', { time: '' });
   await app.captureScreen(`${name}-offline`);
   await page.context().setOffline(false);
 }

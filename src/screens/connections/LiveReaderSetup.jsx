@@ -6,17 +6,18 @@ import { View } from 'react-native';
 
 import { NumberedSteps } from '@/components/NumberedSteps';
 import { PendingScreen } from '@/components/PendingScreen';
-import { Banner, Button, Card, EmptyView, OptionList, Screen, Text } from '@/components/ui';
+import { Banner, Button, Card, EmptyView, OptionList, Screen, StaleDataBanner, Text } from '@/components/ui';
 import { PROTOCOLS } from '@/constants/protocols';
 import { useConnections } from '@/hooks/useConnections';
 import { useAnnouncedDevices } from '@/hooks/useDevices';
 import { useSelectLiveReader } from '@/hooks/useLiveReader';
 import { buildAnnouncedOptions } from '@/utils/announcedOptions';
 
-function SetupFrame({ children, ...screenProps }) {
+function SetupFrame({ query, children, ...screenProps }) {
   const { t } = useTranslation('connections');
   return (
     <Screen {...screenProps}>
+      <StaleDataBanner query={query} />
       <View>
         <EmptyView title={t('reader.introTitle')} message={t('reader.introMessage')} />
         <Card>{children}</Card>
@@ -25,7 +26,7 @@ function SetupFrame({ children, ...screenProps }) {
   );
 }
 
-function ReaderPicker({ readers, connections, ...screenProps }) {
+function ReaderPicker({ readers, connections, ...frameProps }) {
   const { t } = useTranslation('connections');
   const selection = useSelectLiveReader({ successMessage: t('reader.started') });
   const [pickedIndex, setPickedIndex] = useState(0);
@@ -36,7 +37,7 @@ function ReaderPicker({ readers, connections, ...screenProps }) {
   return (
     <SetupFrame
       footer={<Button label={t('reader.use')} onPress={selectReader} isLoading={selection.isPending} />}
-      {...screenProps}
+      {...frameProps}
     >
       <Text role="heading" variant="heading">
         {title}
@@ -51,7 +52,7 @@ function ReaderPicker({ readers, connections, ...screenProps }) {
   );
 }
 
-function ReaderGuide({ connections, ...screenProps }) {
+function ReaderGuide({ connections, ...frameProps }) {
   const { t } = useTranslation('connections');
   const navigation = useNavigation();
   const isWaiting = connections.some(({ protocol }) => PROTOCOLS[protocol].hasMeterReader);
@@ -64,7 +65,7 @@ function ReaderGuide({ connections, ...screenProps }) {
   );
 
   return (
-    <SetupFrame footer={footer} {...screenProps}>
+    <SetupFrame footer={footer} {...frameProps}>
       <NumberedSteps steps={['plug', 'connect', 'pick'].map((step) => t(`reader.steps.${step}`))} />
       {isWaiting && <Banner icon="hourglass-outline" message={t('reader.waiting')} />}
     </SetupFrame>
@@ -78,6 +79,7 @@ export function LiveReaderSetup(screenProps) {
   if (!announcedQuery.data) return <PendingScreen header={screenProps.header} queries={[announcedQuery]} />;
 
   const readers = announcedQuery.data.filter((device) => device.isMeterReader);
-  if (readers.length === 0) return <ReaderGuide connections={connections} {...screenProps} />;
-  return <ReaderPicker readers={readers} connections={connections} {...screenProps} />;
+  const frameProps = { ...screenProps, query: announcedQuery };
+  if (readers.length === 0) return <ReaderGuide connections={connections} {...frameProps} />;
+  return <ReaderPicker readers={readers} connections={connections} {...frameProps} />;
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DevicesFeatureGuard } from '@/components/devices/DevicesFeatureGuard';
 import { FormScreen } from '@/components/FormScreen';
 import { PendingScreen } from '@/components/PendingScreen';
-import { Card, Field, Screen, ScreenHeader } from '@/components/ui';
+import { Card, Field, Screen, ScreenHeader, StaleDataBanner } from '@/components/ui';
 import { DEVICE_TYPES } from '@/constants/deviceTypes';
 import { useConnections } from '@/hooks/useConnections';
 import { useAddDeviceForm } from '@/hooks/useDeviceForms';
@@ -32,10 +32,11 @@ function TypeField({ control }) {
   );
 }
 
-function AddDeviceForm({ header, connections, announcedDevices }) {
+function AddDeviceForm({ header, connections, announcedQuery }) {
   const { t } = useTranslation('devices');
   const navigation = useNavigation();
-  const { form, type, selectedDevice, selectDevice } = useAddDeviceForm(announcedDevices, {
+  const availableDevices = announcedQuery.data.filter((device) => !device.isAdded && !device.isMeterReader);
+  const { form, type, selectedDevice, selectDevice } = useAddDeviceForm(availableDevices, {
     successMessage: t('add.success'),
     onSuccess: () => navigation.goBack(),
   });
@@ -43,8 +44,9 @@ function AddDeviceForm({ header, connections, announcedDevices }) {
 
   return (
     <FormScreen form={form} header={header} submitLabel={t('add.submit')}>
+      <StaleDataBanner query={announcedQuery} />
       <AnnouncedDevicesCard
-        devices={announcedDevices}
+        devices={availableDevices}
         connections={connections}
         selectedDevice={selectedDevice}
         onSelect={selectDevice}
@@ -79,8 +81,7 @@ function AddDeviceContent({ header }) {
       </Screen>
     );
   }
-  const availableDevices = announcedQuery.data.filter((device) => !device.isAdded && !device.isMeterReader);
-  return <AddDeviceForm header={header} connections={connectionsQuery.data} announcedDevices={availableDevices} />;
+  return <AddDeviceForm header={header} connections={connectionsQuery.data} announcedQuery={announcedQuery} />;
 }
 
 /** Shows the form, after leading a home without a gateway connection through creating one. */

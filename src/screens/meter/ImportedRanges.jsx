@@ -14,7 +14,7 @@ import {
   SkeletonCard,
 } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { useImportedRanges, useImportRemovalForm } from '@/hooks/useImportedRanges';
+import { useImportRemovalForm } from '@/hooks/useImportedRanges';
 import { usePeriodName } from '@/hooks/usePeriodName';
 import { countDays } from '@/utils/period';
 
@@ -85,14 +85,18 @@ function RangeList({ ranges, onRemove }) {
   );
 }
 
-/** Renders nothing for a home without imported readings. */
-export function ImportedRanges() {
+/** Lists the ranges of `query`, from `useImportedRanges`. Renders nothing for a home without imported readings. */
+export function ImportedRanges({ query }) {
   const { t } = useTranslation('meter');
-  const query = useImportedRanges();
   const [selectedRange, setSelectedRange] = useState(null);
   return (
     <>
-      <QueryView query={query} sectionTitle={t('ranges.title')} skeleton={<SkeletonCard height={72} />}>
+      <QueryView
+        query={query}
+        hasBanner={false}
+        sectionTitle={t('ranges.title')}
+        skeleton={<SkeletonCard height={72} />}
+      >
         {({ items }) => items.length > 0 && <RangeList ranges={items} onRemove={setSelectedRange} />}
       </QueryView>
       {selectedRange && <RemovalSheet range={selectedRange} onClose={() => setSelectedRange(null)} />}

@@ -1,9 +1,10 @@
 /** Imports meter files and lists what was imported. */
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, ListCard, Screen, ScreenHeader, SectionHeader } from '@/components/ui';
+import { Button, ConfirmSheet, ListCard, Screen, ScreenHeader, SectionHeader, StaleDataBanner } from '@/components/ui';
 import { useCompleteOnboarding, useUser } from '@/hooks/useAccount';
 import { useFileImport } from '@/hooks/useFileImport';
+import { useImportedRanges } from '@/hooks/useImportedRanges';
 import { openConsumption } from '@/navigation/openConsumption';
 import { formatMeterRef } from '@/utils/meterRef';
 
@@ -41,6 +42,7 @@ function FinishButton({ lastDate }) {
 export function MeterImportScreen() {
   const { t } = useTranslation('meter');
   const { uploads, isBusy, pickFiles, retryUpload, mismatch, confirmMismatch, rejectMismatch } = useFileImport();
+  const rangesQuery = useImportedRanges();
   const lastDates = uploads
     .filter(({ status }) => status === 'imported')
     .map(({ summary }) => summary.lastDate)
@@ -58,6 +60,7 @@ export function MeterImportScreen() {
 
   return (
     <Screen header={<ScreenHeader title={t('import.title')} />} footer={footer}>
+      <StaleDataBanner query={rangesQuery} />
       {uploads.length > 0 && (
         <>
           <SectionHeader title={t('import.progress', { importedCount: lastDates.length, count: uploads.length })} />
@@ -69,7 +72,7 @@ export function MeterImportScreen() {
         </>
       )}
       {lastDates.length === 0 && <DownloadGuide />}
-      <ImportedRanges />
+      <ImportedRanges query={rangesQuery} />
       {mismatch && <MismatchSheet mismatch={mismatch} onConfirm={confirmMismatch} onClose={rejectMismatch} />}
     </Screen>
   );

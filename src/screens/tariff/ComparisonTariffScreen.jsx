@@ -4,14 +4,15 @@ import { DeleteButton } from '@/components/DeleteButton';
 import { FormScreen } from '@/components/FormScreen';
 import { PendingScreen } from '@/components/PendingScreen';
 import { TariffFields } from '@/components/tariff/TariffFields';
-import { Banner, ScreenHeader } from '@/components/ui';
+import { Banner, ScreenHeader, StaleDataBanner } from '@/components/ui';
 import { useComparisonTariff, useDeleteComparisonTariff, useTariff } from '@/hooks/useTariff';
 import { useComparisonTariffForm } from '@/hooks/useTariffForms';
 
 const OTHER_KIND = { base: 'peak_offpeak', peak_offpeak: 'base' };
 
-function ComparisonTariffForm({ header, ownTariff, comparisonTariff, onClose }) {
+function ComparisonTariffForm({ header, ownTariff, comparisonQuery, onClose }) {
   const { t } = useTranslation('tariff');
+  const comparisonTariff = comparisonQuery.data;
   const tariff = comparisonTariff ?? {
     kind: OTHER_KIND[ownTariff.kind],
     standingChargeMonthly: ownTariff.standingChargeMonthly,
@@ -21,6 +22,7 @@ function ComparisonTariffForm({ header, ownTariff, comparisonTariff, onClose }) 
 
   return (
     <FormScreen form={form} header={header}>
+      <StaleDataBanner query={comparisonQuery} />
       <Banner message={t('comparison.message')} />
       <TariffFields form={form} />
       {comparisonTariff && (
@@ -48,7 +50,7 @@ export function ComparisonTariffScreen({ navigation }) {
     <ComparisonTariffForm
       header={header}
       ownTariff={ownQuery.data}
-      comparisonTariff={comparisonQuery.data}
+      comparisonQuery={comparisonQuery}
       onClose={() => navigation.goBack()}
     />
   );
