@@ -4,11 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { FigureRow } from '@/components/FigureRow';
 import { Hero, Pill, ScreenHeader, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
 import { addDuration } from '@/utils/period';
 import { capitalize } from '@/utils/text';
 
 import { useAssessmentOutcome } from './useAssessmentOutcome';
+
+function getOutcomeColors({ budgetMet, isDark }) {
+  if (budgetMet) return { tint: 'brand', color: 'onBrand' };
+  // The dark tints are as dark as the header.
+  return isDark ? { tint: 'onHeader', color: 'header' } : {};
+}
 
 /**
  * The month's totals, its budget outcome, its change and the median of similar homes.
@@ -16,10 +23,11 @@ import { useAssessmentOutcome } from './useAssessmentOutcome';
  */
 export function AssessmentHero({ assessment }) {
   const { t } = useTranslation('analysis');
+  const { isDark } = useTheme();
   const { formatDate, formatEuros, formatKWh, formatPercent } = useFormat();
   const { month, totalEur, totalKWh, deltaPct, peerMedianKWh, budgetMet } = assessment;
   const outcome = useAssessmentOutcome(assessment);
-  const outcomeColors = budgetMet ? { tint: 'brand', color: 'onBrand' } : {};
+  const outcomeColors = getOutcomeColors({ budgetMet, isDark });
   const previousMonth = formatDate(addDuration(`${month}-01`, { months: -1 }), 'MMMM');
 
   const figures = [
