@@ -10,6 +10,7 @@ import { useBudgetSettings } from '@/hooks/useBudgetSettings';
 import { useConsumptionBars } from '@/hooks/useConsumptionBars';
 import { useFormat } from '@/hooks/useFormat';
 import { hasReadings } from '@/utils/consumptionItems';
+import { addDuration } from '@/utils/period';
 
 import { BarPager } from './BarPager';
 import { GapNote } from './GapNote';
@@ -19,10 +20,14 @@ const MIN_WHOLE_KWH = 1000;
 // With more bars than a week has, a tap can select the neighbour of the intended one.
 const MAX_WIDE_BAR_COUNT = 7;
 
-function ChangePill({ changePct, kind }) {
+/** `changePct` compares daily means. A month's label says so, because its assessment compares the months' totals. */
+function ChangePill({ changePct, period }) {
   const { t } = useTranslation('consumption');
-  const { formatPercent } = useFormat();
-  const label = t(`change.${kind}`, { percent: formatPercent(changePct / 100, { isSigned: true }) });
+  const { formatDate, formatPercent } = useFormat();
+  const label = t(`change.${period.kind}`, {
+    percent: formatPercent(changePct / 100, { isSigned: true }),
+    previousMonth: formatDate(addDuration(period.from, { months: -1 }), 'MMM'),
+  });
   return <Pill label={label} tint={changePct > 0 ? 'tintPink' : 'tintGreen'} />;
 }
 
@@ -63,7 +68,7 @@ export function PeriodChart({ consumption, unit, readingRange, selectedKey, onSe
     <>
       <Row gap={SPACING.xs} justify="space-between" wrap style={styles.summary}>
         <LeadingFigure totals={totals} unit={unit} />
-        {changePct !== null && <ChangePill changePct={changePct} kind={period.kind} />}
+        {changePct !== null && <ChangePill changePct={changePct} period={period} />}
       </Row>
       <StackedBarChart
         bars={bars}

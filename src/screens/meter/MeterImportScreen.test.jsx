@@ -77,7 +77,7 @@ test('names the line and the value that the server refused', async () => {
 
   await importFiles();
 
-  expect(await screen.findByText('Line 12: "abc" isn\'t a number.')).toBeVisible();
+  expect(await screen.findByText("Line 12: “abc” isn't a number.")).toBeVisible();
 });
 
 test('an upload can be retried after a network failure', async () => {
