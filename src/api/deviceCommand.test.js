@@ -1,4 +1,4 @@
-import { API_URL, mockRoute } from '@/testing/mockApi';
+import { API_URL, mockRoute, withholdReply } from '@/testing/mockApi';
 
 import { setApiUrl } from './client';
 import { postCommand } from './deviceCommand';
@@ -7,7 +7,7 @@ afterEach(() => jest.useRealTimers());
 
 test('rejects with command_not_confirmed when the server does not answer', async () => {
   setApiUrl(API_URL);
-  mockRoute('post', '/devices/:id/command', () => new Promise(() => {}));
+  mockRoute('post', '/devices/:id/command', withholdReply);
   jest.useFakeTimers();
 
   const rejection = postCommand('tank', { action: 'on' }).catch((error) => error);

@@ -25,9 +25,18 @@ const localeHandler = http.patch(`${API_URL}/me`, () => HttpResponse.json(USER))
 
 export const server = setupServer(localeHandler, ...Object.entries(DEFAULT_REPLIES).map(createDefaultHandler));
 
+const withheldReplyResolvers = [];
+
 beforeAll(() => server.listen({ onUnhandledRequest: 'error' }));
 beforeEach(() => server.resetHandlers());
+// The timeout of an unanswered request would keep a worker alive after its last test.
+afterEach(() => withheldReplyResolvers.splice(0).forEach((resolve) => resolve(HttpResponse.error())));
 afterAll(() => server.close());
+
+/** Returns a reply for `mockRoute` that stays pending until the end of the test. */
+export function withholdReply() {
+  return new Promise((resolve) => withheldReplyResolvers.push(resolve));
+}
 
 /**
  * Answers a route until the end of the test.

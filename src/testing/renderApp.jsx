@@ -1,6 +1,6 @@
 /** Renders the whole app against the mock API. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, render, userEvent, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking } from 'react-native';
 
@@ -15,7 +15,16 @@ import { createId } from '@/utils/createId';
 import { createFakeServices } from './fakeServices';
 import { SESSION } from './fixtures/account';
 
-// These tests run on real timers, so replies and animations update the app between two steps, outside any `act`.
+// The persister's throttle cannot be cancelled. Its 1 s timer would keep a worker alive after its last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+// These tests run on real timers, so a reply or the tab navigator's transition timer can update the app between two
+// steps. No test can wrap those updates in `act`, and React would warn in some runs only.
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });

@@ -10,7 +10,7 @@ import {
 } from '@/testing/fixtures/consumption';
 import { BUDGET_SETTINGS, DASHBOARD } from '@/testing/fixtures/tracking';
 import { pressButton } from '@/testing/interactions';
-import { mockRoute } from '@/testing/mockApi';
+import { mockRoute, withholdReply } from '@/testing/mockApi';
 import { renderApp, setOnline } from '@/testing/renderApp';
 
 const LAST_WEEK_PATH = 'consumption?kind=week&date=2027-01-11';
@@ -51,11 +51,16 @@ test('says that there are no readings yet', async () => {
   expect(await screen.findByText('No readings yet')).toBeVisible();
 });
 
-test('opens on the latest day that has readings', async () => {
-  await renderConsumption({ dashboard: { latestDay: { ...SATURDAY_CONSUMPTION, date: '2027-01-16' } } });
+describe('with readings until Saturday', () => {
+  beforeEach(() => renderConsumption({ dashboard: { latestDay: { ...SATURDAY_CONSUMPTION, date: '2027-01-16' } } }));
 
-  expect(await findPeriodButton('Saturday 16 Jan')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Next period' })).toBeDisabled();
+  test('opens on that day', async () => {
+    expect(await findPeriodButton('Saturday 16 Jan')).toBeVisible();
+  });
+
+  test('offers no later period', async () => {
+    expect(await screen.findByRole('button', { name: 'Next period' })).toBeDisabled();
+  });
 });
 
 test('opens by day when the meter supplies daily totals only', async () => {
@@ -133,7 +138,7 @@ test('prefetches both adjacent periods', async () => {
 });
 
 test('keeps the previous chart while the next period loads', async () => {
-  const { user } = await renderConsumption({ replies: { '2027-01-17/hour': new Promise(() => {}) } });
+  const { user } = await renderConsumption({ replies: { '2027-01-17/hour': withholdReply() } });
 
   await user.press(await screen.findByRole('button', { name: 'Previous period' }));
 
@@ -168,6 +173,15 @@ test('compares with the previous period', async () => {
   await renderConsumption({ path: LAST_WEEK_PATH });
 
   expect(await screen.findByText('−6% vs week before')).toBeVisible();
+});
+
+test("gives a month's change per day", async () => {
+  await renderConsumption({
+    path: 'consumption?kind=month&date=2027-01-01',
+    replies: { '2027-01-01/day': LAST_WEEK_CONSUMPTION },
+  });
+
+  expect(await screen.findByText('−6% a day vs Dec')).toBeVisible();
 });
 
 test('draws the daily threshold on the chart by day', async () => {
