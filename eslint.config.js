@@ -4,6 +4,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const declareGlobals = (names) => ({ globals: Object.fromEntries(names.map((name) => [name, 'readonly'])) });
 
 const TEST_FILES = ['**/*.test.{js,jsx}', 'src/testing/**'];
+const DEV_IMPORTS = { group: ['**/dev', '**/dev/**'], message: 'src/ must work with dev/ deleted.' };
+const TESTING_IMPORTS = { group: ['**/testing/**'], message: 'Product code imports no stand-in.' };
 
 module.exports = defineConfig([
   globalIgnores([
@@ -26,16 +28,12 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'Inject a service from dev/index.js instead.' }],
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [{ group: ['**/dev', '**/dev/**', '**/testing/**'], message: 'Product code imports no stand-in.' }],
-        },
-      ],
+      'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, TESTING_IMPORTS] }],
     },
   },
   {
     files: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
     languageOptions: declareGlobals([
       'jest',
       'describe',

@@ -12,7 +12,6 @@ export function createFakePushGateway() {
   const receiveHandlers = new Set();
   const openHandlers = new Set();
   let permissionState = 'undetermined';
-  let launchPush = null;
 
   return {
     async register() {
@@ -21,21 +20,13 @@ export function createFakePushGateway() {
       return FAKE_PUSH_TOKEN;
     },
     onReceive: (handler) => addHandler(receiveHandlers, handler),
-    onOpen(handler) {
-      if (launchPush) handler(launchPush);
-      launchPush = null;
-      return addHandler(openHandlers, handler);
-    },
+    onOpen: (handler) => addHandler(openHandlers, handler),
     permissionState: async () => permissionState,
 
     setPermissionState(state) {
       permissionState = state;
     },
     deliverPush: (push) => receiveHandlers.forEach((handler) => handler(push)),
-    /** Without a subscriber, this is the tap that launches the app. */
-    tapPush(push) {
-      if (openHandlers.size === 0) launchPush = push;
-      openHandlers.forEach((handler) => handler(push));
-    },
+    tapPush: (push) => openHandlers.forEach((handler) => handler(push)),
   };
 }

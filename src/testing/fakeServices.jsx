@@ -1,7 +1,6 @@
 /** The services of a screen test. */
 import { TextInput, View } from 'react-native';
 
-import { createFakePushGateway } from '../../dev/fakes/pushGateway';
 import { API_URL } from './mockApi';
 
 /** Monday 18 January 2027, 18:41 in Paris. */
@@ -26,6 +25,23 @@ function createFakeSecureStorage() {
   };
 }
 
+/** Returns a `PushGateway` of Jest mocks whose permission starts as `initialState`. `register` grants it. */
+export function createMockPushGateway(initialState = 'undetermined') {
+  const permissionState = jest.fn().mockResolvedValue(initialState);
+  return {
+    permissionState,
+    register: jest.fn(async () => {
+      permissionState.mockResolvedValue('granted');
+      return 'push-token';
+    }),
+    onReceive: jest.fn(() => jest.fn()),
+    onOpen: jest.fn(() => jest.fn()),
+  };
+}
+
+/** Returns the last socket that the app opened through `services`. */
+export const getLatestSocket = (services) => services.createWebSocket.mock.results.at(-1).value;
+
 /** @returns {import('@/context/ServicesContext').Services} */
 export function createFakeServices() {
   return {
@@ -34,7 +50,7 @@ export function createFakeServices() {
     createWebSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     secureStorage: createFakeSecureStorage(),
     crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
-    pushGateway: createFakePushGateway(),
+    pushGateway: createMockPushGateway(),
     consentBrowser: { openConsentPage: jest.fn(async () => null) },
     files: { pickFiles: jest.fn(async () => []), shareFile: jest.fn(async () => {}), deleteSharedFiles: jest.fn() },
     location: { getCoordinates: jest.fn(async () => null) },

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createFakeServices } from '@/testing/fakeServices';
+import { createMockPushGateway } from '@/testing/fakeServices';
 import { LAST_WEEK_CONSUMPTION } from '@/testing/fixtures/consumption';
 import { BUDGET_SETTINGS } from '@/testing/fixtures/tracking';
+import { fillFields } from '@/testing/interactions';
 import { mockRoute } from '@/testing/mockApi';
 import { renderApp, setOnline } from '@/testing/renderApp';
 
@@ -16,15 +17,13 @@ async function renderSettings(options) {
   return { user, services, requests, tokenRequests, pressSave };
 }
 
-const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
 test.each([
   ['Monthly budget', '0', 'Enter a budget from €1 to €10,000.'],
   ['Monthly budget', '10000.01', 'Enter a budget from €1 to €10,000.'],
   ['Daily threshold', '0,05', 'Enter a threshold from 0.1 kWh to 500 kWh.'],
 ])('rejects a %s of %s', async (label, text, expected) => {
   const { requests, pressSave } = await renderSettings();
-  fillField(label, text);
+  await fillFields({ [label]: text });
 
   await pressSave();
 
@@ -43,7 +42,7 @@ test('an alert that is on needs its limit', async () => {
 
 test('saves a first limit with its alert on', async () => {
   const { requests, pressSave } = await renderSettings();
-  fillField('Daily threshold', '12,5');
+  await fillFields({ 'Daily threshold': '12,5' });
 
   await pressSave();
 
@@ -67,7 +66,7 @@ test('editing a saved limit leaves its alert off', async () => {
 
 test('enabling the first alert registers the phone for pushes', async () => {
   const { tokenRequests, pressSave } = await renderSettings();
-  fillField('Monthly budget', '150');
+  await fillFields({ 'Monthly budget': '150' });
 
   await pressSave();
 
@@ -75,8 +74,7 @@ test('enabling the first alert registers the phone for pushes', async () => {
 });
 
 test("a denied permission leads to the phone's settings", async () => {
-  const { pushGateway } = createFakeServices();
-  pushGateway.setPermissionState('denied');
+  const pushGateway = createMockPushGateway('denied');
   const { user } = await renderSettings({ services: { pushGateway } });
   await screen.findByText('Notifications are off');
 
@@ -95,7 +93,7 @@ test('counts the recent days over the threshold', async () => {
 
 test('blocks a save offline and keeps the typed value', async () => {
   const { requests, pressSave } = await renderSettings();
-  fillField('Monthly budget', '150');
+  await fillFields({ 'Monthly budget': '150' });
   setOnline(false);
 
   await pressSave();

@@ -3,9 +3,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { CACHE_STORAGE_KEY } from '@/api/queryPersistence';
 import { useDeviceCommand } from '@/hooks/useDeviceCommand';
+import { getLatestSocket } from '@/testing/fakeServices';
 import { RADIATOR, THERMOSTAT, WATER_HEATER } from '@/testing/fixtures/devices';
 import { DASHBOARD } from '@/testing/fixtures/tracking';
-import { mockRoute, server } from '@/testing/mockApi';
+import { mockRoute, server, withholdReply } from '@/testing/mockApi';
 import { renderApp } from '@/testing/renderApp';
 
 // A device card calls this hook once per render.
@@ -32,7 +33,7 @@ test('renders the cached Dashboard before any request finishes', async () => {
   await renderApp();
   await waitForStoredDashboard();
   screen.unmount();
-  mockRoute('get', '/*', () => new Promise(() => {}));
+  mockRoute('get', '/*', withholdReply);
 
   await renderApp();
 
@@ -50,10 +51,10 @@ test('loads the Dashboard with one request', async () => {
   expect(requestedPaths.filter((path) => !SESSION_PATHS.includes(path))).toEqual(['/dashboard']);
 });
 
-test("a device event renders only that device's card", async () => {
-  const { services } = await renderApp();
+test.each(['dashboard', 'devices'])("on the %s tab, a device event renders only that device's card", async (path) => {
+  const { services } = await renderApp({ path });
   await findTankSwitch();
-  const socket = services.createWebSocket.mock.results.at(-1).value;
+  const socket = getLatestSocket(services);
   const device = { ...WATER_HEATER, state: { on: true } };
   useDeviceCommand.mockClear();
 
