@@ -78,12 +78,19 @@ test('the data export is a ZIP file', async ({ page, account }) => {
   expect(fs.readFileSync(archivePath, 'latin1').slice(0, 4)).toBe('PK\x03\x04');
 });
 
-test('the chosen language survives a restart and reaches the server', async ({ page, account }) => {
+test('the chosen language survives a restart', async ({ page, account }) => {
   await pressProfileButton(page, account, 'Language');
 
   await page.getByRole('radio', { name: 'Français' }).click();
   await page.reload();
 
   await expect(page.getByRole('heading', { name: 'Mon logement' })).toBeVisible();
+});
+
+test('the chosen language reaches the server', async ({ page, account }) => {
+  await pressProfileButton(page, account, 'Language');
+
+  await page.getByRole('radio', { name: 'Français' }).click();
+
   await expect.poll(() => account.api.get('/me')).toMatchObject({ locale: 'fr' });
 });

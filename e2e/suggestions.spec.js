@@ -1,5 +1,5 @@
 import { TARIFF } from './support/accounts';
-import { findDevice } from './support/devices';
+import { findDevice, openDevice } from './support/devices';
 import { openTab, signIn } from './support/navigation';
 import { expect, test } from './support/test';
 
@@ -18,11 +18,7 @@ async function openSuggestions(page, account) {
   await page.getByRole('button', { name: /schedule suggestion/ }).click();
 }
 
-test('acceptance 9: accepting creates an AI schedule that the device follows', async ({
-  page,
-  server,
-  demoAccount,
-}) => {
+test('acceptance 9: accepting creates an AI schedule', async ({ page, demoAccount }) => {
   const { deviceId, start, end } = await findSuggestion(demoAccount);
   await openSuggestions(page, demoAccount);
 
@@ -33,6 +29,13 @@ test('acceptance 9: accepting creates an AI schedule that the device follows', a
   const schedules = await demoAccount.api.get(`/schedules?deviceId=${deviceId}`);
   expect(schedules.items).toMatchObject([{ source: 'ai', start, end }]);
   expect(await findSuggestion(demoAccount)).toMatchObject({ status: 'accepted' });
+});
+
+test('the device follows an accepted suggestion', async ({ page, server, demoAccount }) => {
+  const { id, deviceId, start } = await findSuggestion(demoAccount);
+  await demoAccount.api.post(`/suggestions/${id}/accept`);
+  await signIn(page, demoAccount);
+  await openDevice(page, DEVICE_NAME);
   await expect(page.getByRole('switch', { name: 'Power' })).not.toBeChecked();
 
   await server.control.put('/clock', { now: `2027-01-18T${start}:30+01:00` });

@@ -59,13 +59,23 @@ describe('sign-in', () => {
 });
 
 describe('sign-up', () => {
-  test('sends the trimmed address and the language, then starts onboarding', async () => {
-    const requests = mockRoute('post', '/auth/signup', { ...SESSION, user: { ...USER, onboardingStep: 'home' } }, 201);
+  const newSession = { ...SESSION, user: { ...USER, onboardingStep: 'home' } };
+
+  test('sends the trimmed address with the language', async () => {
+    const requests = mockRoute('post', '/auth/signup', newSession, 201);
 
     await submitCredentials('Create account', { 'E-mail': ' home@example.com ' });
 
     await screen.findByText('Tell us about your home');
     expect(requests[0].body).toEqual({ email: 'home@example.com', password: 'long-password', locale: 'en' });
+  });
+
+  test('starts onboarding', async () => {
+    mockRoute('post', '/auth/signup', newSession, 201);
+
+    await submitCredentials('Create account');
+
+    expect(await screen.findByText('Tell us about your home')).toBeOnTheScreen();
   });
 
   test.each([

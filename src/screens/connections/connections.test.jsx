@@ -24,10 +24,15 @@ test('names a connection after its protocol by default', async () => {
   expect(requests[0].body).toEqual({ protocol: 'zigbee2mqtt', name: 'Zigbee2MQTT' });
 });
 
-test("shows a new connection's password with its protocol's steps", async () => {
+test("shows a new connection's password", async () => {
   await createConnection();
 
   expect(screen.getByText(PASSWORD)).toBeVisible();
+});
+
+test("shows the chosen protocol's steps", async () => {
+  await createConnection();
+
   expect(screen.getByText('Set up Zigbee2MQTT')).toBeVisible();
 });
 

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildHourItems, EMPTY_TOTALS } from '@/testing/fixtures/consumption';
+import { THERMOSTAT, WATER_HEATER } from '@/testing/fixtures/devices';
 import { BUDGET_ALERT, DASHBOARD, EMPTY_DASHBOARD, THRESHOLD_ALERT } from '@/testing/fixtures/tracking';
 import { mockError, mockRoute } from '@/testing/mockApi';
 import { renderApp, setOnline } from '@/testing/renderApp';
@@ -94,6 +95,21 @@ test("shows only the highest of a month's budget alerts", async () => {
 
   expect(await screen.findByText('January budget reached')).toBeVisible();
   expect(screen.queryByText('80% of your January budget used')).toBeNull();
+});
+
+test("shows a device's next change in the home's time zone", async () => {
+  const nextChange = { deviceId: WATER_HEATER.id, at: '2027-01-18T21:00:00Z', isEnd: false, action: 'on' };
+
+  await renderDashboard({ devices: [WATER_HEATER], nextChanges: [nextChange] });
+
+  expect(await screen.findByText('Off · starts 22:00')).toBeVisible();
+});
+
+test('lists an unreachable device last', async () => {
+  await renderDashboard({ devices: [{ ...WATER_HEATER, online: false }, THERMOSTAT] });
+
+  const names = await screen.findAllByText(new RegExp(`${WATER_HEATER.name}|${THERMOSTAT.name}`));
+  expect(names.at(-1)).toHaveTextContent(WATER_HEATER.name);
 });
 
 test('pull to refresh loads the Dashboard again', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FEATURES, USER } from '@/testing/fixtures/account';
+import { FEATURES } from '@/testing/fixtures/account';
 import { METER_LINK } from '@/testing/fixtures/tracking';
 import { mockRoute } from '@/testing/mockApi';
 import { renderApp } from '@/testing/renderApp';
@@ -107,14 +107,4 @@ test('offers only the import on a server without Enedis and a broker', async () 
   expect(await screen.findByText('Import a file')).toBeVisible();
   expect(screen.queryByLabelText('Meter number (PRM)')).toBeNull();
   expect(screen.queryByText('Use a live reader')).toBeNull();
-});
-
-test('skipping the onboarding step opens the Dashboard', async () => {
-  mockRoute('get', '/me', { ...USER, onboardingStep: 'meter' });
-  mockRoute('patch', '/me', USER);
-  const { user } = await renderApp();
-
-  await user.press(await screen.findByRole('button', { name: 'Skip for now' }));
-
-  expect(await screen.findByText('Link your meter to see consumption')).toBeVisible();
 });

@@ -124,3 +124,12 @@ describe('tariff step', () => {
     expect(await screen.findByDisplayValue(HOME.postcode)).toBeOnTheScreen();
   });
 });
+
+test('skipping the meter step opens the Dashboard', async () => {
+  mockRoute('patch', '/me', USER);
+  await renderStep('meter');
+
+  await pressButton('Skip for now');
+
+  expect(await screen.findByText('Link your meter to see consumption')).toBeVisible();
+});

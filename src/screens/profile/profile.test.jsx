@@ -5,6 +5,15 @@ import { fillFields, pressButton } from '@/testing/interactions';
 import { mockError, mockRoute } from '@/testing/mockApi';
 import { renderApp, setOnline } from '@/testing/renderApp';
 
+/** Returns the requests that `PATCH /me` has received. */
+async function selectFrench() {
+  const requests = mockRoute('patch', '/me', { ...USER, locale: 'fr' });
+  const { user } = await renderApp({ path: 'profile' });
+  await pressButton('Language');
+  await user.press(screen.getByRole('radio', { name: 'Français' }));
+  return requests;
+}
+
 describe('Profile', () => {
   test('summarises each setting', async () => {
     mockRoute('get', '/meter-link', { status: 'active', lastSyncAt: '2027-01-18T17:05:00Z' });
@@ -18,14 +27,15 @@ describe('Profile', () => {
     expect(await screen.findByText('€150 a month · 24 kWh a day')).toBeOnTheScreen();
   });
 
-  test('applies the chosen language to the app and the server', async () => {
-    const requests = mockRoute('patch', '/me', { ...USER, locale: 'fr' });
-    const { user } = await renderApp({ path: 'profile' });
-
-    await pressButton('Language');
-    await user.press(screen.getByRole('radio', { name: 'Français' }));
+  test('shows the app in the chosen language', async () => {
+    await selectFrench();
 
     expect(await screen.findByText('Mon logement')).toBeOnTheScreen();
+  });
+
+  test('sends the chosen language to the server', async () => {
+    const requests = await selectFrench();
+
     await waitFor(() => expect(requests).toMatchObject([{ body: { locale: 'fr' } }]));
   });
 
