@@ -113,9 +113,10 @@ func BenchmarkBuildSummary(b *testing.B) {
 	f.SaveBudget("80")
 	f.server.SaveReadings(f.User, apitest.NewConstantBatch("2025-01-17", "2027-01-17", "1"))
 	today := f.Home.DateOf(apitest.StartTime)
-	rows, err := f.server.Store.LoadDashboardRows(b.Context(), f.Home.ID, today, forecast.GetFitRange(today.Month()))
+	dates := forecast.GetInputRange(today)
+	rows, err := f.server.Store.LoadDashboardRows(b.Context(), f.Home.ID, today, dates, forecast.GetFitRange(today.Month()))
 	require.NoError(b, err)
-	overview, err := f.server.Readings.GetOverview(b.Context(), f.Home, forecast.GetInputRange(today), rows.ReadingDates)
+	overview, err := f.server.Readings.BuildOverview(b.Context(), f.Home, dates, rows.Readings)
 	require.NoError(b, err)
 
 	for b.Loop() {

@@ -34,11 +34,12 @@ func NewService(store *database.Store, clock clockwork.Clock, readings *reading.
 func (s *Service) GetDashboard(ctx context.Context, ref home.Ref) (api.Dashboard, error) {
 	now := s.clock.Now()
 	today := ref.DateOf(now)
-	rows, err := s.store.LoadDashboardRows(ctx, ref.ID, today, forecast.GetFitRange(today.Month()))
+	dates := forecast.GetInputRange(today)
+	rows, err := s.store.LoadDashboardRows(ctx, ref.ID, today, dates, forecast.GetFitRange(today.Month()))
 	if err != nil {
 		return api.Dashboard{}, fmt.Errorf("load dashboard rows of home %s: %w", ref.ID, err)
 	}
-	overview, err := s.readings.GetOverview(ctx, ref, forecast.GetInputRange(today), rows.ReadingDates)
+	overview, err := s.readings.BuildOverview(ctx, ref, dates, rows.Readings)
 	if err != nil {
 		return api.Dashboard{}, err
 	}
@@ -52,7 +53,7 @@ func (s *Service) GetDashboard(ctx context.Context, ref home.Ref) (api.Dashboard
 		Today:            today,
 		TimeZone:         ref.Location.String(),
 		MonthToDate:      reading.ConvertTotals(reading.SumDays(overview.Days, today.Month().Range())),
-		FirstReadingDate: overview.FirstDate,
+		FirstReadingDate: rows.FirstReadingDate,
 		LatestDay:        overview.LatestDay,
 		Budget:           summary.Progress,
 		Forecast:         summary.Forecast,

@@ -94,3 +94,23 @@ func TestDashboardHasTheDevicesAndTheirNextChange(t *testing.T) {
 	require.Len(t, actual.NextChanges, 1)
 	assert.Equal(t, "2027-01-17T22:00:00+01:00", actual.NextChanges[0].At.Format(time.RFC3339))
 }
+
+func TestFirstReadingDateIsTheOldestDayWithReadings(t *testing.T) {
+	_, user := startHome(t, apitest.NewHourBatch("2023-05-01 10:00", "1"), apitest.NewHourBatch("2027-01-16 10:00", "3"))
+
+	actual := getDashboard(user).FirstReadingDate
+
+	require.NotNil(t, actual)
+	assert.Equal(t, "2023-05-01", actual.String())
+}
+
+func TestChartSkipsALaterDayWithExportOnly(t *testing.T) {
+	exportBatch := apitest.NewHourBatch("2027-01-16 12:00", "2")
+	exportBatch.Direction = reading.DirectionExport
+	_, user := startHome(t, apitest.NewHourBatch("2027-01-15 10:00", "1"), exportBatch)
+
+	actual := getDashboard(user).LatestDay
+
+	require.NotNil(t, actual)
+	assert.Equal(t, "2027-01-15", actual.Date.String())
+}

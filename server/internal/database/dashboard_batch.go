@@ -11,10 +11,12 @@ import (
 
 // DashboardRows is the result of LoadDashboardRows.
 type DashboardRows struct {
-	// ReadingDates is empty for a home without readings.
-	ReadingDates    calendar.Range
-	Budget          GetBudgetSummaryRow
-	UnexpiredAlerts []Alert
+	// Readings holds the selected daily totals, and the intervals of the latest day with readings.
+	Readings ReadingRows
+	// FirstReadingDate is nil for a home without readings.
+	FirstReadingDate *calendar.Date
+	Budget           GetBudgetSummaryRow
+	UnexpiredAlerts  []Alert
 	// MeterLinkStatus is nil for a home without a link.
 	MeterLinkStatus *string
 	Devices         []ListHomeDevicesRow
@@ -22,17 +24,19 @@ type DashboardRows struct {
 	Suggestions     SummarizeOpenSuggestionsRow
 }
 
-// LoadDashboardRows returns the Dashboard's rows, other than tariffs and readings, in one round trip.
-// fitRange selects the monthly totals of Budget.
+// LoadDashboardRows returns the Dashboard's rows in one round trip.
+// dailyRange selects the daily totals of Readings, and fitRange the monthly totals of Budget.
 func (q *Queries) LoadDashboardRows(
-	ctx context.Context, homeID uuid.UUID, today calendar.Date, fitRange calendar.Range,
+	ctx context.Context, homeID uuid.UUID, today calendar.Date, dailyRange, fitRange calendar.Range,
 ) (DashboardRows, error) {
 	var result DashboardRows
 	var batch pgx.Batch
-	batch.Queue(getReadingDateRange, homeID).Query(scanRowTo(&result.ReadingDates))
+	result.Readings.queueQueries(&batch, homeID, ReadingSelection{DailyTotals: dailyRange})
+	batch.Queue(listLatestIntervalDays, homeID, today).Query(appendRowsTo(&result.Readings.IntervalDays))
+	batch.Queue(getFirstReadingDate, homeID).QueryRow(scanOptionalValueTo(&result.FirstReadingDate))
 	batch.Queue(getBudgetSummary, homeID, today, fitRange.From, fitRange.To).Query(scanRowTo(&result.Budget))
 	batch.Queue(listUnexpiredAlerts, homeID, today).Query(appendRowsTo(&result.UnexpiredAlerts))
-	batch.Queue(getMeterLinkStatus, homeID).QueryRow(result.scanMeterLinkStatus)
+	batch.Queue(getMeterLinkStatus, homeID).QueryRow(scanOptionalValueTo(&result.MeterLinkStatus))
 	batch.Queue(listHomeDevices, homeID).Query(result.scanDevices)
 	batch.Queue(listHomeSchedules, homeID).Query(appendRowsTo(&result.Schedules))
 	batch.Queue(summarizeOpenSuggestions, homeID).Query(scanRowTo(&result.Suggestions))
@@ -47,11 +51,14 @@ func scanRowTo[Row any](target *Row) func(pgx.Rows) error {
 	}
 }
 
-func (r *DashboardRows) scanMeterLinkStatus(row pgx.Row) error {
-	if err := row.Scan(&r.MeterLinkStatus); !IsNotFound(err) {
-		return err
+// scanOptionalValueTo leaves target nil if the query returns no row.
+func scanOptionalValueTo[Value any](target **Value) func(pgx.Row) error {
+	return func(row pgx.Row) error {
+		if err := row.Scan(target); !IsNotFound(err) {
+			return err
+		}
+		return nil
 	}
-	return nil
 }
 
 func (r *DashboardRows) scanDevices(rows pgx.Rows) error {

@@ -27,19 +27,25 @@ type ReadingRows struct {
 // LoadReadingRows returns a home's tariff versions and the selected readings in one round trip.
 // It is written by hand because a batch that sqlc generates repeats a single query.
 func (q *Queries) LoadReadingRows(ctx context.Context, homeID uuid.UUID, selection ReadingSelection) (ReadingRows, error) {
-	result := ReadingRows{Totals: make([]ListDailyTotalsRow, 0, selection.DailyTotals.DayCount())}
+	var result ReadingRows
 	var batch pgx.Batch
-	batch.Queue(listTariffVersions, homeID).Query(appendRowsTo(&result.TariffVersions))
+	result.queueQueries(&batch, homeID, selection)
+	err := q.db.SendBatch(ctx, &batch).Close()
+	return result, err
+}
+
+// queueQueries adds the queries that fill r to batch.
+func (r *ReadingRows) queueQueries(batch *pgx.Batch, homeID uuid.UUID, selection ReadingSelection) {
+	r.Totals = make([]ListDailyTotalsRow, 0, selection.DailyTotals.DayCount())
+	batch.Queue(listTariffVersions, homeID).Query(appendRowsTo(&r.TariffVersions))
 	queueRange := func(query string, dates calendar.Range, readRows func(pgx.Rows) error) {
 		if dates.DayCount() > 0 {
 			batch.Queue(query, homeID, dates.From, dates.To).Query(readRows)
 		}
 	}
-	queueRange(listDailyTotals, selection.DailyTotals, result.appendTotals)
-	queueRange(listMonthlyTotals, selection.MonthlyTotals, result.appendTotals)
-	queueRange(listIntervalDays, selection.IntervalDays, appendRowsTo(&result.IntervalDays))
-	err := q.db.SendBatch(ctx, &batch).Close()
-	return result, err
+	queueRange(listDailyTotals, selection.DailyTotals, r.appendTotals)
+	queueRange(listMonthlyTotals, selection.MonthlyTotals, r.appendTotals)
+	queueRange(listIntervalDays, selection.IntervalDays, appendRowsTo(&r.IntervalDays))
 }
 
 func appendRowsTo[Row any](target *[]Row) func(pgx.Rows) error {

@@ -15,31 +15,31 @@ type Overview struct {
 	History tariff.History
 	// Days has one element for every requested date, gaps included.
 	Days []Day
-	// FirstDate and LatestDay are nil for a home without readings.
-	FirstDate *calendar.Date
+	// LatestDay is nil for a home without readings.
 	LatestDay *api.DayConsumption
 }
 
-// GetOverview returns the days of dates, and the hourly chart of the latest day with readings, today at most.
-// readingDates is the home's range as GetDateRange returns it.
-func (s *Service) GetOverview(ctx context.Context, ref home.Ref, dates, readingDates calendar.Range) (Overview, error) {
-	latestDate := min(readingDates.To-1, ref.DateOf(s.clock.Now()))
-	latest := readingDates.Intersect(calendar.Range{From: latestDate, To: latestDate + 1})
-	loaded, err := s.loadSnapshot(ctx, s.store.Queries, ref, database.ReadingSelection{DailyTotals: dates, IntervalDays: latest})
+// BuildOverview returns the days of dates, and the hourly chart of the latest day with readings.
+// rows holds the daily totals of dates and the intervals of that day.
+func (s *Service) BuildOverview(
+	ctx context.Context, ref home.Ref, dates calendar.Range, rows database.ReadingRows,
+) (Overview, error) {
+	loaded, err := s.decodeSnapshot(ref, rows)
 	if err != nil {
 		return Overview{}, err
 	}
 	overview := Overview{History: loaded.history, Days: loaded.fillDays(loaded.measuredDays, dates)}
-	if latest.DayCount() == 0 {
+	if len(loaded.meterDays) == 0 {
 		return overview, nil
 	}
 
+	latestDate := loaded.meterDays[0].date
+	latest := calendar.Range{From: latestDate, To: latestDate + 1}
 	if !dates.Contains(latestDate) {
 		if loaded.measuredDays, err = loadDailyTotals(ctx, s.store.Queries, ref.ID, latest); err != nil {
 			return Overview{}, err
 		}
 	}
-	overview.FirstDate = &readingDates.From
 	overview.LatestDay = &api.DayConsumption{
 		Date:   latestDate,
 		Items:  convertPeriods(loaded.groupHours(loaded.meterDays, latest)),

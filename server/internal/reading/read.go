@@ -58,10 +58,13 @@ func (s *Service) SimulateDays(
 // GetDateRange returns the dates from the first to the latest with imported energy. It is empty without any.
 func (s *Service) GetDateRange(ctx context.Context, queries *database.Queries, homeID uuid.UUID) (calendar.Range, error) {
 	row, err := queries.GetReadingDateRange(ctx, homeID)
+	if database.IsNotFound(err) {
+		return calendar.Range{}, nil
+	}
 	if err != nil {
 		return calendar.Range{}, fmt.Errorf("get reading dates of home %s: %w", homeID, err)
 	}
-	return calendar.Range(row), nil
+	return calendar.Range{From: row.FirstDate, To: row.LastDate + 1}, nil
 }
 
 // ListBatches returns every stored measurement of the home, as one batch per source and direction.

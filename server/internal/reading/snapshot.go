@@ -24,6 +24,10 @@ func (s *Service) loadSnapshot(
 	if err != nil {
 		return snapshot{}, fmt.Errorf("load readings %+v of home %s: %w", selection, ref.ID, err)
 	}
+	return s.decodeSnapshot(ref, rows)
+}
+
+func (s *Service) decodeSnapshot(ref home.Ref, rows database.ReadingRows) (snapshot, error) {
 	history, err := tariff.DecodeHistory(rows.TariffVersions)
 	return snapshot{
 		accrual:      newAccrual(history, ref.Location, s.clock.Now()),

@@ -3,6 +3,16 @@ SELECT date, source, direction, day_start, daily_total_mwh, samples
 FROM interval_days
 WHERE home_id = @home_id AND date >= @from_date AND date < @to_date;
 
+-- name: ListLatestIntervalDays :many
+-- Returns the rows of the latest day with imported energy, today at most.
+SELECT date, source, direction, day_start, daily_total_mwh, samples
+FROM interval_days
+WHERE interval_days.home_id = @home_id AND interval_days.date = (
+    SELECT totals.date FROM daily_totals AS totals
+    WHERE totals.home_id = @home_id AND totals.date <= @today AND totals.covered_minutes > 0
+    ORDER BY totals.date DESC LIMIT 1
+);
+
 -- name: DeleteIntervalDays :exec
 DELETE FROM interval_days
 WHERE home_id = @home_id AND date = ANY(@dates::date[]) AND source = @source AND direction = @direction;
@@ -16,10 +26,13 @@ INSERT INTO interval_days (home_id, date, source, direction, day_start, daily_to
 VALUES ($1, $2, $3, $4, $5, $6, $7);
 
 -- name: GetReadingDateRange :one
--- The range is half-open, and empty without readings.
-SELECT coalesce(min(date), 'epoch')::date AS "from", coalesce(max(date) + 1, 'epoch')::date AS "to"
+SELECT min(date)::date AS first_date, max(date)::date AS last_date
 FROM daily_totals
-WHERE home_id = $1 AND covered_minutes > 0;
+WHERE home_id = $1 AND covered_minutes > 0
+HAVING min(date) IS NOT NULL;
+
+-- name: GetFirstReadingDate :one
+SELECT date FROM daily_totals WHERE home_id = $1 AND covered_minutes > 0 ORDER BY date LIMIT 1;
 
 -- name: HasSplitEstimate :one
 SELECT EXISTS (SELECT FROM monthly_totals WHERE home_id = $1 AND is_split_estimated);
