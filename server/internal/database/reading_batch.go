@@ -61,7 +61,7 @@ func (r *ReadingRows) appendTotals(rows pgx.Rows) error {
 	columns := []any{
 		&row.Date, &row.CoveredMinutes, &row.ImportedMwh, &row.OffpeakMwh, &row.BaseMwh, &row.PeakCostPicoeur,
 		&row.OffpeakCostPicoeur, &row.BaseCostPicoeur, &row.ExportedMwh, &row.ProducedMwh, &row.SelfConsumedMwh,
-		&row.LinkImportedMwh, &row.LinkCoveredMinutes, &row.IsSplitEstimated, &row.IsPriceEstimated,
+		&row.IsSplitEstimated, &row.IsPriceEstimated,
 	}
 	_, err := pgx.ForEachRow(rows, columns, func() error {
 		r.Totals = append(r.Totals, row)

@@ -3,8 +3,6 @@ package reading
 import (
 	"context"
 	"fmt"
-	"maps"
-	"slices"
 
 	"voltine/server/internal/calendar"
 	"voltine/server/internal/database"
@@ -26,15 +24,7 @@ func deriveTotals(
 	if err != nil {
 		return nil, err
 	}
-	storedDays, err := loadDailyTotals(ctx, queries, ref.ID, dates)
-	if err != nil {
-		return nil, err
-	}
-	changedDates, changedDays := diffDays(storedDays, priceDays(days, history))
-	if len(changedDates) == 0 {
-		return nil, nil
-	}
-	return changedDates, replaceTotals(ctx, queries, ref.ID, changedDates, changedDays)
+	return saveTotals(ctx, queries, ref.ID, dates, priceDays(days, history))
 }
 
 // deriveAllTotals is deriveTotals for the home's whole history.
@@ -62,21 +52,4 @@ func deriveIngestedTotals(
 		return deriveAllTotals(ctx, queries, ref)
 	}
 	return deriveTotals(ctx, queries, ref, dates, days)
-}
-
-// diffDays returns the dates on which stored and derived differ, in ascending order, and their derived days.
-func diffDays(stored, derived []Day) (changedDates []calendar.Date, changedDays []Day) {
-	unmatchedDays := make(map[calendar.Date]*Day, len(stored))
-	for index := range stored {
-		unmatchedDays[stored[index].Date] = &stored[index]
-	}
-	for _, day := range derived {
-		if storedDay := unmatchedDays[day.Date]; storedDay == nil || *storedDay != day {
-			changedDates, changedDays = append(changedDates, day.Date), append(changedDays, day)
-		}
-		delete(unmatchedDays, day.Date)
-	}
-	changedDates = slices.AppendSeq(changedDates, maps.Keys(unmatchedDays))
-	slices.Sort(changedDates)
-	return changedDates, changedDays
 }

@@ -3,6 +3,9 @@ package reading
 import (
 	"context"
 	"fmt"
+	"maps"
+	"reflect"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -12,6 +15,9 @@ import (
 	"voltine/server/internal/money"
 	"voltine/server/internal/tariff"
 )
+
+// totalsRow is a whole row of daily_totals.
+type totalsRow = database.InsertDailyTotalsParams
 
 // loadDailyTotals returns the stored days of dates in ascending order. A gap has no row.
 func loadDailyTotals(ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates calendar.Range) ([]Day, error) {
@@ -24,12 +30,39 @@ func loadDailyTotals(ctx context.Context, queries *database.Queries, homeID uuid
 	return decodeTotals(rows), nil
 }
 
-// replaceTotals replaces the rows of dates, which are in ascending order, with days, and sums their months again.
-func replaceTotals(ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates []calendar.Date, days []Day) error {
-	rows := make([]database.InsertDailyTotalsParams, len(days))
-	for index, day := range days {
-		rows[index] = encodeTotals(homeID, day)
+// saveTotals makes the stored rows of dates equal days, and returns the dates that changed, in ascending order.
+func saveTotals(
+	ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates calendar.Range, days []Day,
+) (changedDates []calendar.Date, err error) {
+	storedRows, err := queries.ListDailyTotalsWithAllColumns(ctx, database.ListDailyTotalsWithAllColumnsParams{
+		HomeID: homeID, FromDate: dates.From, ToDate: dates.To,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list stored totals of home %s from %s to %s: %w", homeID, dates.From, dates.To, err)
 	}
+	unmatchedRows := make(map[calendar.Date]totalsRow, len(storedRows))
+	for _, row := range storedRows {
+		unmatchedRows[row.Date] = totalsRow(row)
+	}
+
+	changedRows := make([]totalsRow, 0, len(days))
+	for _, day := range days {
+		if row := encodeTotals(homeID, day); !reflect.DeepEqual(row, unmatchedRows[day.Date]) {
+			changedDates, changedRows = append(changedDates, day.Date), append(changedRows, row)
+		}
+		delete(unmatchedRows, day.Date)
+	}
+	if changedDates = slices.AppendSeq(changedDates, maps.Keys(unmatchedRows)); len(changedDates) == 0 {
+		return nil, nil
+	}
+	slices.Sort(changedDates)
+	return changedDates, replaceTotals(ctx, queries, homeID, changedDates, changedRows)
+}
+
+// replaceTotals replaces the stored rows of dates, which are in ascending order, and sums their months again.
+func replaceTotals(
+	ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates []calendar.Date, rows []totalsRow,
+) error {
 	if err := queries.DeleteDailyTotals(ctx, database.DeleteDailyTotalsParams{HomeID: homeID, Dates: dates}); err != nil {
 		return fmt.Errorf("delete daily totals of home %s: %w", homeID, err)
 	}
@@ -54,7 +87,6 @@ func decodeTotals(rows []database.ListDailyTotalsRow) []Day {
 	for index, row := range rows {
 		days[index] = Day{
 			Date: row.Date,
-			link: linkTotals{imported: energy.MilliwattHours(row.LinkImportedMwh), coveredMinutes: row.LinkCoveredMinutes},
 			Totals: Totals{
 				Usage: tariff.Usage{
 					Total: energy.MilliwattHours(row.ImportedMwh), Offpeak: energy.MilliwattHours(row.OffpeakMwh),
@@ -74,8 +106,8 @@ func decodeTotals(rows []database.ListDailyTotalsRow) []Day {
 	return days
 }
 
-func encodeTotals(homeID uuid.UUID, day Day) database.InsertDailyTotalsParams {
-	return database.InsertDailyTotalsParams{
+func encodeTotals(homeID uuid.UUID, day Day) totalsRow {
+	return totalsRow{
 		HomeID:             homeID,
 		Date:               day.Date,
 		CoveredMinutes:     day.CoveredMinutes,

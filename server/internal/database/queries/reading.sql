@@ -39,11 +39,13 @@ SELECT EXISTS (SELECT FROM monthly_totals WHERE home_id = $1 AND is_split_estima
 
 -- name: ListDailyTotals :many
 SELECT date, covered_minutes, imported_mwh, offpeak_mwh, base_mwh, peak_cost_picoeur, offpeak_cost_picoeur,
-    base_cost_picoeur, exported_mwh, produced_mwh, self_consumed_mwh, link_imported_mwh, link_covered_minutes,
-    is_split_estimated, is_price_estimated
+    base_cost_picoeur, exported_mwh, produced_mwh, self_consumed_mwh, is_split_estimated, is_price_estimated
 FROM daily_totals
 WHERE home_id = @home_id AND date >= @from_date AND date < @to_date
 ORDER BY date;
+
+-- name: ListDailyTotalsWithAllColumns :many
+SELECT * FROM daily_totals WHERE home_id = @home_id AND date >= @from_date AND date < @to_date;
 
 -- name: DeleteDailyTotals :exec
 DELETE FROM daily_totals WHERE home_id = @home_id AND date = ANY(@dates::date[]);
@@ -57,8 +59,7 @@ INSERT INTO daily_totals (
 
 -- name: ListMonthlyTotals :many
 SELECT date, covered_minutes, imported_mwh, offpeak_mwh, base_mwh, peak_cost_picoeur, offpeak_cost_picoeur,
-    base_cost_picoeur, exported_mwh, produced_mwh, self_consumed_mwh, link_imported_mwh, link_covered_minutes,
-    is_split_estimated, is_price_estimated
+    base_cost_picoeur, exported_mwh, produced_mwh, self_consumed_mwh, is_split_estimated, is_price_estimated
 FROM monthly_totals
 WHERE home_id = @home_id AND date >= @from_date AND date < @to_date
 ORDER BY date;
