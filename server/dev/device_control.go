@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 
 	"voltine/server/dev/devicesimulator"
-	"voltine/server/internal/database"
 	"voltine/server/internal/gateway"
 )
 
@@ -47,7 +46,7 @@ func (e *environment) findSimulatedDevice(request *http.Request, fleet *devicesi
 	if err != nil {
 		return simulatedDevice{}, err
 	}
-	rows, err := e.app.Store.ListDevicesByIDs(request.Context(), database.ListDevicesByIDsParams{Ids: []uuid.UUID{deviceID}})
+	rows, err := e.app.Store.ListDevicesByIDs(request.Context(), []uuid.UUID{deviceID})
 	if err != nil {
 		return simulatedDevice{}, err
 	}
