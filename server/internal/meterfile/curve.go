@@ -35,7 +35,7 @@ func (c *curve) readPoint(t *table, end timestamp, step time.Duration, valueColu
 	}
 	// append grows a large slice by a quarter, which copies a two-year curve five times.
 	if len(*c) == cap(*c) {
-		*c = slices.Grow(*c, len(*c))
+		*c = slices.Grow(*c, max(len(*c), t.parser.rowCountHint))
 	}
 	*c = append(*c, point{line: t.line, end: end, step: step, watts: watts})
 	return t.parser.countReading()

@@ -19,6 +19,8 @@ const (
 	MaxFileBytes     = 20 * megabyte
 	maxUnzippedBytes = 200 * megabyte
 	maxReadingCount  = 1_000_000
+	// maxRowCountHint keeps a file of blank lines from reserving much memory.
+	maxRowCountHint = 100_000
 )
 
 // Parse reads a CSV, XLSX or ZIP file. Times without an offset are wall-clock times in location.
@@ -50,6 +52,8 @@ type parser struct {
 	today    calendar.Date
 	// dateLayouts are the numeric date layouts, all with the same order of day and month.
 	dateLayouts []string
+	// rowCountHint is the initial capacity of a curve. It is 0 for an archive.
+	rowCountHint int
 
 	meterRef        string
 	imported        series
@@ -66,6 +70,7 @@ func (p *parser) parse(content []byte) (File, error) {
 	if bytes.HasPrefix(content, zipSignature) {
 		err = p.readZIP(content)
 	} else {
+		p.rowCountHint = min(bytes.Count(content, []byte("\n")), maxRowCountHint)
 		err = p.readCSV(bytes.NewReader(content))
 	}
 	switch {
