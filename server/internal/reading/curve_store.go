@@ -24,10 +24,23 @@ func loadCurves(ctx context.Context, queries *database.Queries, homeID uuid.UUID
 	return decodeCurves(rows), nil
 }
 
-func decodeCurves(rows []database.ListIntervalDaysRow) []sourceCurve {
+// loadImportedCurves is loadCurves for DirectionImport only.
+func loadImportedCurves(
+	ctx context.Context, queries *database.Queries, homeID uuid.UUID, dates calendar.Range,
+) ([]sourceCurve, error) {
+	rows, err := queries.ListIntervalDaysOfDirection(ctx, database.ListIntervalDaysOfDirectionParams{
+		HomeID: homeID, FromDate: dates.From, ToDate: dates.To, Direction: string(DirectionImport),
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list imported intervals of home %s from %s to %s: %w", homeID, dates.From, dates.To, err)
+	}
+	return decodeCurves(rows), nil
+}
+
+func decodeCurves[Row database.ListIntervalDaysRow | database.ListIntervalDaysOfDirectionRow](rows []Row) []sourceCurve {
 	curves := make([]sourceCurve, len(rows))
 	for index, row := range rows {
-		curves[index] = decodeCurve(row)
+		curves[index] = decodeCurve(database.ListIntervalDaysRow(row))
 	}
 	sortCurves(curves)
 	return curves

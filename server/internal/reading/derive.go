@@ -10,11 +10,6 @@ import (
 	"voltine/server/internal/tariff"
 )
 
-func loadMeterDays(ctx context.Context, queries *database.Queries, ref home.Ref, dates calendar.Range) ([]meterDay, error) {
-	curves, err := loadCurves(ctx, queries, ref.ID, dates)
-	return mergeSources(curves, ref.Location), err
-}
-
 // deriveTotals makes the stored totals of dates equal the price of days, and returns the dates that changed.
 // It is the only writer of daily_totals and monthly_totals.
 func deriveTotals(
@@ -29,11 +24,11 @@ func deriveTotals(
 
 // deriveAllTotals is deriveTotals for the home's whole history.
 func deriveAllTotals(ctx context.Context, queries *database.Queries, ref home.Ref) ([]calendar.Date, error) {
-	days, err := loadMeterDays(ctx, queries, ref, AllDates)
+	curves, err := loadCurves(ctx, queries, ref.ID, AllDates)
 	if err != nil {
 		return nil, err
 	}
-	return deriveTotals(ctx, queries, ref, AllDates, days)
+	return deriveTotals(ctx, queries, ref, AllDates, mergeSources(curves, ref.Location))
 }
 
 // deriveIngestedTotals is deriveTotals, extended to the whole history if estimates tie days to other dates:

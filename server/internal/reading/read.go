@@ -41,12 +41,17 @@ func (s *Service) ListDays(ctx context.Context, queries *database.Queries, ref h
 }
 
 // SimulateDays returns what ListDays would if the home had always had the tariff simulated.
+// It leaves out export and production, which no cost depends on.
 func (s *Service) SimulateDays(
 	ctx context.Context, queries *database.Queries, ref home.Ref, dates calendar.Range, simulated tariff.Tariff,
 ) ([]Day, error) {
-	days, err := loadMeterDays(ctx, queries, ref, dates)
+	loadDays := func(dates calendar.Range) ([]meterDay, error) {
+		curves, err := loadImportedCurves(ctx, queries, ref.ID, dates)
+		return mergeSources(curves, ref.Location), err
+	}
+	days, err := loadDays(dates)
 	if err == nil && simulated.Kind == tariff.KindPeakOffpeak && hasRemainder(days) {
-		days, err = loadMeterDays(ctx, queries, ref, AllDates)
+		days, err = loadDays(AllDates)
 	}
 	if err != nil {
 		return nil, err

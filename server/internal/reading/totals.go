@@ -104,7 +104,7 @@ type Day struct {
 	link linkTotals
 }
 
-// linkTotals is what the meter link alone reports. It is stored for the peer groups.
+// linkTotals is what the meter link alone reports. It is written for the peer groups, and not read back.
 type linkTotals struct {
 	imported       energy.MilliwattHours
 	coveredMinutes int

@@ -3,6 +3,11 @@ SELECT date, source, direction, day_start, daily_total_mwh, samples
 FROM interval_days
 WHERE home_id = @home_id AND date >= @from_date AND date < @to_date;
 
+-- name: ListIntervalDaysOfDirection :many
+SELECT date, source, direction, day_start, daily_total_mwh, samples
+FROM interval_days
+WHERE home_id = @home_id AND date >= @from_date AND date < @to_date AND direction = @direction;
+
 -- name: ListLatestIntervalDays :many
 -- Returns the rows of the latest day with imported energy, today at most.
 SELECT date, source, direction, day_start, daily_total_mwh, samples
