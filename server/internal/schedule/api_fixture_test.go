@@ -75,6 +75,8 @@ func getMondayInstant(timeOfDay string) time.Time {
 
 // advanceTo sets the clock to each of Monday's timesOfDay and lets the scheduler finish.
 func (f *fixture) advanceTo(timesOfDay ...string) {
+	// Moving the clock during a send would expire its lease, and the command would be sent again.
+	f.waitForScheduler()
 	for _, timeOfDay := range timesOfDay {
 		f.server.SetTime(getMondayInstant(timeOfDay))
 		f.waitForScheduler()

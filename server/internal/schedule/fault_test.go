@@ -67,7 +67,7 @@ func TestTransitionOfKilledReplicaIsSentAfterItsLease(t *testing.T) {
 	f.server.SetTime(clock.Now())
 	require.NoError(t, f.server.Scheduler.RunDue(t.Context()))
 	require.Empty(t, f.gateway.ListCommands(waterHeater.ID))
-	f.advanceTo("08:01")
+	f.server.SetTime(getMondayInstant("08:01"))
 
 	assert.Equal(t, []string{"on"}, f.listActions())
 }
